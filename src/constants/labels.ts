@@ -7,6 +7,7 @@ import type {
   PitchBand,
   RoofCover,
   SizingMethod,
+  StockLength,
 } from './options';
 
 export const APP_NAME = 'Eaveline';
@@ -64,6 +65,12 @@ export const END_TYPE_LABELS: Record<EndType, string> = {
   cap: 'End cap',
   insideCorner: 'Inside corner',
   outsideCorner: 'Outside corner',
+};
+
+export const STOCK_LENGTH_LABELS: Record<StockLength, string> = {
+  10: '10 ft',
+  20: '20 ft',
+  seamless: 'Seamless',
 };
 
 export const SIZING_METHOD_LABELS: Record<SizingMethod, string> = {

@@ -99,6 +99,8 @@ export const TEXT_STYLES = {
   bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
+  /** Nested in a larger figure, whose line height it must not replace. */
+  unit: { fontFamily: FONTS.display, fontSize: 14 },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -16,9 +16,9 @@ export interface RunFrame {
 
 export interface RunShape {
   /** The ends of the slopes, from left to right. */
-  vertices: Point[];
-  outlets: Point[];
-  highPoints: Point[];
+  vertices: readonly Point[];
+  outlets: readonly Point[];
+  highPoints: readonly Point[];
 }
 
 export function scalePosition(frame: RunFrame, lengthFt: number, positionFt: number): number {

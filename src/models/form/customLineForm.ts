@@ -3,11 +3,12 @@ import {
   MAX_CUSTOM_LINE_NAME_LENGTH,
   MAX_CUSTOM_LINE_UNIT_LENGTH,
 } from '../../constants/limits';
-import { formatCents, formatNumber } from '../format';
+import { formatNumber } from '../format';
 import type { CustomLine } from '../materials/customLine';
 import { getTextLengthError, normalizeName } from '../names';
 import { acceptValue, getErrorMessage, rejectValue, type ParseResult } from '../parseNumber';
 import { parseHundredths, parsePrice } from './parsePrice';
+import { formatPriceText } from './priceForm';
 
 export const DEFAULT_CUSTOM_UNIT = 'each';
 
@@ -21,7 +22,7 @@ export interface ParsedCustomLineForm {
 
 export function buildCustomLineForm(line: CustomLine | undefined): CustomLineForm {
   if (!line) return { name: '', quantity: '1', unit: '', price: '' };
-  const price = line.unitPriceCents === null ? '' : formatCents(line.unitPriceCents);
+  const price = formatPriceText(line.unitPriceCents);
   return { name: line.name, quantity: String(line.quantity), unit: line.unit, price };
 }
 

@@ -1,13 +1,16 @@
 import { SECTION_DIMENSION_RANGE_FT } from '../../constants/limits';
+import { formatCount } from '../format';
 import { getErrorMessage, getParsedValue } from '../parseNumber';
-import type { RoofSection, RoofShape } from '../roofSection';
+import { calculateRoofArea, type RoofSection, type RoofShape } from '../roofSection';
+import type { EdgeForm } from './edgeForm';
 import {
   EMPTY_LENGTH_TEXT,
   formatLengthText,
+  isBlank,
   parseLengthText,
   type LengthText,
 } from './lengthText';
-import { parseArea } from './parseArea';
+import { AREA_RANGE_MESSAGE, isAreaInRange, parseArea } from './parseArea';
 
 export type SectionDimension = 'eave' | 'ridge' | 'depth';
 
@@ -24,11 +27,11 @@ export interface ParsedSectionForm {
   section?: RoofSection;
 }
 
-export function buildSectionForm(shape: RoofShape, eave: LengthText): RoofSectionForm {
+function buildSectionForm(shape: RoofShape, eave: LengthText): RoofSectionForm {
   return { shape, eave, ridge: EMPTY_LENGTH_TEXT, depth: EMPTY_LENGTH_TEXT, area: '' };
 }
 
-export function buildFormFromSection(section: RoofSection): RoofSectionForm {
+function buildFormFromSection(section: RoofSection): RoofSectionForm {
   const form = buildSectionForm(section.shape, EMPTY_LENGTH_TEXT);
   if (section.shape === 'upperRoof') {
     return { ...form, area: String(section.areaSqFt), sourceEdgeName: section.sourceEdgeName };
@@ -39,6 +42,15 @@ export function buildFormFromSection(section: RoofSection): RoofSectionForm {
     depth: formatLengthText(section.depthFt),
     ridge: section.shape === 'trapezoid' ? formatLengthText(section.ridgeFt) : EMPTY_LENGTH_TEXT,
   };
+}
+
+export function buildSectionForms(edgeForm: EdgeForm): RoofSectionForm[] {
+  return edgeForm.roofSections.map(buildFormFromSection);
+}
+
+/** An empty section whose eave starts as the run length. */
+export function buildNewSectionForm(shape: RoofShape, edgeForm: EdgeForm): RoofSectionForm {
+  return buildSectionForm(shape, shape === 'upperRoof' ? EMPTY_LENGTH_TEXT : edgeForm.length);
 }
 
 function parseUpperRoof({ area, sourceEdgeName }: RoofSectionForm): ParsedSectionForm {
@@ -67,4 +79,35 @@ export function parseSectionForm(form: RoofSectionForm): ParsedSectionForm {
     errors,
     section: ridgeFt === undefined ? undefined : { shape, eaveFt, ridgeFt, depthFt },
   };
+}
+
+export interface SectionSum {
+  /** The area of the sections that are complete. */
+  areaSqFt: number;
+  /** Set when every section is complete and the area is in range. */
+  sections?: RoofSection[];
+  status: string;
+  error?: string;
+}
+
+export function sumSectionForms(forms: readonly RoofSectionForm[]): SectionSum {
+  const parsedSections = forms.map((form) => parseSectionForm(form).section);
+  const sections = parsedSections.filter((section) => section !== undefined);
+  const areaSqFt = calculateRoofArea(sections);
+  if (forms.length === 0) return { areaSqFt, status: 'Add a section to begin' };
+  if (sections.length < forms.length) {
+    return { areaSqFt, status: `Finish section ${parsedSections.indexOf(undefined) + 1}` };
+  }
+  const status = formatCount(sections.length, 'section');
+  return isAreaInRange(areaSqFt)
+    ? { areaSqFt, status, sections }
+    : { areaSqFt, status, error: AREA_RANGE_MESSAGE };
+}
+
+/** The changes to `edgeForm`: the sections, their area, and the first eave for an empty run length. */
+export function applySections(edgeForm: EdgeForm, roofSections: RoofSection[]): Partial<EdgeForm> {
+  const eaveFt = roofSections.find((section) => section.shape !== 'upperRoof')?.eaveFt;
+  const hasLength = !isBlank(edgeForm.length.feet + edgeForm.length.inches);
+  const length = hasLength || eaveFt === undefined ? edgeForm.length : formatLengthText(eaveFt);
+  return { roofSections, area: String(calculateRoofArea(roofSections)), length };
 }

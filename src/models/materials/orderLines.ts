@@ -68,7 +68,7 @@ export function calculateOrderTotal(lines: readonly OrderLine[]): OrderTotal {
 }
 
 /** Consecutive lines with the same heading. */
-export function groupLines<T extends MaterialLine>(lines: readonly T[]) {
+export function groupLines<T extends { group: string }>(lines: readonly T[]) {
   const groups: { title: string; lines: T[] }[] = [];
   for (const line of lines) {
     const lastGroup = groups.at(-1);

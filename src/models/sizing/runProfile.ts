@@ -26,6 +26,7 @@ export interface RunProfile {
   outletPositionsFt: number[];
   /** The length of gutter that each outlet drains. */
   drainedLengthsFt: number[];
+  longestSlopeFt: number;
   longestSectionFt: number;
   longestDrainedFt: number;
   /** Null with one outlet. */
@@ -72,6 +73,9 @@ export function buildRunProfile(layout: OutletLayout, lengthIn: number): RunProf
     centerHighPoint: layout.slopes.some((slope) => 2 * slope.high === layout.unitCount),
     outletPositionsFt: outlets.map(convertUnitsToFeet),
     drainedLengthsFt: outlets.map((outlet) => convertUnitsToFeet(drainedByOutlet.get(outlet) ?? 0)),
+    longestSlopeFt: convertUnitsToFeet(
+      Math.max(...layout.slopes.map(({ high, low }) => Math.abs(low - high))),
+    ),
     longestSectionFt: convertUnitsToFeet(longestSection),
     longestDrainedFt: convertUnitsToFeet(longestDrained),
     smallestOutletGapFt: gaps.length === 0 ? null : convertUnitsToFeet(Math.min(...gaps)),

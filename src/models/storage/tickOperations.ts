@@ -1,6 +1,6 @@
 import { buildMaterialList } from '../materials/buildMaterialList';
 import { getCustomItemKey } from '../materials/customLine';
-import { isTickCurrent, type Tick } from '../materials/ticks';
+import { getTickedQuantity, isTickCurrent, type Tick } from '../materials/ticks';
 import { getActiveJob, type StoreContext } from './appData';
 import { getTicksDocument, writeDocument } from './documents';
 import { createUndoRecord, type UndoRecord } from './undoRecord';
@@ -13,7 +13,7 @@ async function commitTicks(context: StoreContext, ticks: Tick[]): Promise<void> 
 /** Ticks the line at `quantity`, or clears its tick when that already covers `quantity`. */
 export async function toggleTick(context: StoreContext, itemKey: string, quantity: number) {
   const { ticks } = context.getData();
-  const tickedQuantity = ticks.find((tick) => tick.itemKey === itemKey)?.quantity;
+  const tickedQuantity = getTickedQuantity(ticks, itemKey);
   const otherTicks = ticks.filter((tick) => tick.itemKey !== itemKey);
   const isTicked = isTickCurrent(tickedQuantity, quantity);
   await commitTicks(context, isTicked ? otherTicks : [...otherTicks, { itemKey, quantity }]);

@@ -1,14 +1,15 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
+
 export type TabParams = {
-  Sizer: undefined;
+  Sizer: { shouldFocusLength?: boolean } | undefined;
   Roofline: undefined;
   Order: undefined;
   Profiles: undefined;
 };
 
-export type TabName = keyof TabParams;
-
 export type StackParams = {
-  Tabs: { screen: TabName } | undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
   RoofArea: undefined;
   Outlets: undefined;
   HangingPlan: undefined;
@@ -16,8 +17,13 @@ export type StackParams = {
   SizingMethod: undefined;
   Jobs: undefined;
   JobDetails: { jobId?: string };
+  OrderEdges: undefined;
   StockLengths: undefined;
   Prices: undefined;
   CustomLine: { lineId?: string };
   Backup: undefined;
 };
+
+export function useAppNavigation() {
+  return useNavigation<NativeStackNavigationProp<StackParams>>();
+}

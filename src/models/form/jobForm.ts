@@ -12,6 +12,10 @@ export interface ParsedJobForm {
   details?: JobDetails;
 }
 
+export function buildJobForm(job: JobDetails | undefined): JobDetails {
+  return { name: job?.name ?? '', address: job?.address ?? '', note: job?.note ?? '' };
+}
+
 export function parseJobForm(form: JobDetails): ParsedJobForm {
   const details = {
     name: normalizeName(form.name),

@@ -1,0 +1,8 @@
+import { use, type Context } from 'react';
+
+/** Reads a context that has no default value. */
+export function useRequiredContext<T>(context: Context<T | null>, contextName: string): T {
+  const value = use(context);
+  if (value === null) throw new Error(`${contextName} has no provider above this component.`);
+  return value;
+}

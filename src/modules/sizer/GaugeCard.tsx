@@ -1,0 +1,181 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { CrossSection, type CrossSectionShape } from '../../components/drawings/CrossSection';
+import { Text } from '../../components/Text';
+import { FULL_FILL_PCT, GUTTER_PROFILE } from '../../constants/capacities';
+import { GUTTER_LABELS } from '../../constants/labels';
+import {
+  GAUGE_COLORS,
+  MAX_FONT_SCALE,
+  RADIUS,
+  RAISED_SHADOW,
+  SPACING,
+  type ColorName,
+} from '../../constants/theme';
+import { useLayout } from '../../hooks/useLayout';
+import { createStylesHook } from '../../hooks/useTheme';
+import { describeDownspouts } from '../../models/sizing/describeSizing';
+import {
+  FILL_LEVEL_LABELS,
+  formatFill,
+  getFillLevel,
+  type FillLevel,
+} from '../../models/sizing/fill';
+import { useWholeEvaluation } from './useSizerForm';
+
+const LEVEL_COLORS: Record<FillLevel, ColorName> = {
+  good: 'successText',
+  nearLimit: 'warningText',
+  overflowing: 'dangerText',
+};
+
+interface GaugeProps {
+  title: string;
+  size: string;
+  shape: CrossSectionShape;
+  fillPct: number;
+}
+
+const Gauge = memo(function Gauge({ title, size, shape, fillPct }: GaugeProps) {
+  const styles = useStyles();
+  const { isCompact } = useLayout();
+  const level = getFillLevel(fillPct);
+  const color = LEVEL_COLORS[level];
+  const [fillText, levelText] = [formatFill(fillPct), FILL_LEVEL_LABELS[level]];
+  const maxScale = MAX_FONT_SCALE.pinned;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${title}: ${size}, ${fillText} full, ${levelText}`}
+      style={styles.gauge}
+    >
+      <CrossSection
+        shape={shape}
+        fillFraction={fillPct / FULL_FILL_PCT}
+        waterColor={GAUGE_COLORS[level]}
+        scale={isCompact ? 0.62 : 0.92}
+      />
+      <View style={styles.readout}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={maxScale}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        <Text
+          variant="bodyStrong"
+          maxFontSizeMultiplier={maxScale}
+          style={[styles.size, isCompact && styles.compactSize]}
+        >
+          {size}
+        </Text>
+        <View style={styles.fillRow}>
+          <Text
+            variant="heading"
+            color={color}
+            isTabular
+            maxFontSizeMultiplier={maxScale}
+            style={[styles.fill, isCompact && styles.compactFill]}
+          >
+            {fillText}
+          </Text>
+          <Text
+            variant="captionStrong"
+            color={color}
+            maxFontSizeMultiplier={maxScale}
+            style={styles.title}
+          >
+            {levelText}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+});
+
+function EmptyGauges({ message }: { message: string | undefined }) {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.emptyDrawings}>
+        <CrossSection shape="kStyle" fillFraction={0} waterColor="none" scale={0.92} />
+        <CrossSection shape="downspout" fillFraction={0} waterColor="none" scale={0.92} />
+      </View>
+      <Text
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.pinned}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+    </>
+  );
+}
+
+/** The two capacity gauges. Until the form is valid, the card says what it still needs. */
+export function GaugeCard() {
+  const styles = useStyles();
+  const { edge, result, blockerMessage } = useWholeEvaluation();
+  return (
+    <View style={styles.card}>
+      {edge && result ? (
+        <>
+          <Gauge
+            title="Gutter"
+            size={GUTTER_LABELS[result.gutter]}
+            shape={GUTTER_PROFILE[result.gutter]}
+            fillPct={result.troughFillPct}
+          />
+          <View style={styles.divider} />
+          <Gauge
+            title="Downspouts"
+            size={describeDownspouts(result)}
+            shape="downspout"
+            fillPct={result.downspoutFillPct}
+          />
+        </>
+      ) : (
+        <EmptyGauges message={blockerMessage} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    minHeight: 78,
+    marginHorizontal: SPACING.lg,
+    marginBottom: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: RAISED_SHADOW,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  gauge: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  readout: { flex: 1 },
+  title: { fontSize: 12, lineHeight: 15 },
+  size: { lineHeight: 20 },
+  compactSize: { fontSize: 14, lineHeight: 17 },
+  fillRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.xs,
+  },
+  fill: { lineHeight: 24 },
+  compactFill: { fontSize: 19, lineHeight: 21 },
+  divider: { width: 1, height: 46, backgroundColor: colors.border },
+  emptyDrawings: { flexDirection: 'row', opacity: 0.3 },
+  message: { flex: 1, paddingLeft: SPACING.xs },
+}));
