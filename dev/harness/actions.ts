@@ -58,7 +58,10 @@ export async function dragHorizontally(locator: Locator, distanceX: number): Pro
 }
 
 export function scrollToTop(locator: Locator): Promise<void> {
-  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  return locator.evaluate((element) => {
+    element.style.scrollMarginTop = '18px';
+    element.scrollIntoView({ block: 'start' });
+  });
 }
 
 /** Scrolls every list to its end, until its virtualized rows stop adding height. */

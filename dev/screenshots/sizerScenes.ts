@@ -64,7 +64,7 @@ export const SIZER_SCENES: Scene[] = [
     (page) => scrollToHeading(page, /^Overflows/),
   ),
   createEdgeScene('sizer-no-fix', { lengthFt: 6, roofAreaSqFt: 4000 }, (page) =>
-    scrollToTop(page.getByText(/^Downspouts under 5 ft/).last()),
+    scrollToTop(page.getByRole('heading', { name: /^Overflows/ })),
   ),
   createEdgeScene('sizer-shortest', { lengthFt: 1, roofAreaSqFt: 10 }),
   createEdgeScene('sizer-longest', {

@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import type { ColorName, TextVariant } from '../constants/theme';
+import { MAX_FONT_SCALE, type ColorName, type TextVariant } from '../constants/theme';
 import type { Measure } from '../models/format';
 import { Text } from './Text';
 
@@ -19,17 +20,27 @@ export function Figure({
   unitColor = 'textSecondary',
 }: FigureProps) {
   return (
-    <Text variant={variant} color={color} isTabular>
+    <View style={styles.figure}>
       {measures.map(({ value, unit }, index) => (
-        <Fragment key={unit}>
-          {index > 0 ? ` ${value}` : value}
+        <Fragment key={index}>
+          <Text variant={variant} color={color} isTabular>
+            {value}
+          </Text>
           {unit !== '' && (
-            <Text variant="unit" color={unitColor}>
-              {` ${unit}`}
+            <Text
+              variant="captionStrong"
+              color={unitColor}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.display}
+            >
+              {unit}
             </Text>
           )}
         </Fragment>
       ))}
-    </Text>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { flexDirection: 'row', alignItems: 'baseline', columnGap: 3 },
+});

@@ -1,4 +1,5 @@
 import type Check from 'lucide-react-native/icons/check';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
@@ -20,5 +21,15 @@ export function Icon({
   strokeWidth = 2,
 }: IconProps) {
   const colors = useTheme();
-  return <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} aria-hidden />;
+  return (
+    <Glyph
+      color={colors[color]}
+      size={size}
+      strokeWidth={strokeWidth}
+      style={styles.icon}
+      aria-hidden
+    />
+  );
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

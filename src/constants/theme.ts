@@ -77,7 +77,7 @@ export const RADIUS = { small: 8, control: 12, card: 16, sheet: 24, pill: 999 } 
 
 /** Android's 48 dp, which also covers iOS's 44 pt. */
 export const TOUCH_TARGET = 48;
-export const TAB_BAR_HEIGHT = 58;
+export const TAB_BAR_HEIGHT = 54;
 export const ANIMATION_DURATION_MS = 200;
 export const UNDO_DURATION_MS = 5000;
 
@@ -99,8 +99,6 @@ export const TEXT_STYLES = {
   bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 16, lineHeight: 22 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
-  /** Nested in a larger figure, whose line height it must not replace. */
-  unit: { fontFamily: FONTS.display, fontSize: 14 },
 } as const;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

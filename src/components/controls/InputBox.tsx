@@ -3,6 +3,7 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 
 import { FONTS, MAX_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET } from '../../constants/theme';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
+import { Icon, type IconGlyph } from '../Icon';
 import { Text } from '../Text';
 
 /** Caps a paste, far above every limit that the forms check and explain. */
@@ -15,6 +16,7 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   unit?: string;
   /** Shown inside the box, before the text. */
   prefix?: string;
+  icon?: IconGlyph;
   hasError?: boolean;
   /** Makes the return key Next. Without it the key is Done. iOS adds it above a number pad. */
   onNext?(): void;
@@ -27,6 +29,7 @@ export function InputBox({
   isNumeric,
   unit,
   prefix,
+  icon,
   hasError,
   onNext,
   onFocus,
@@ -48,7 +51,6 @@ export function InputBox({
         returnKeyType={multiline ? 'default' : onNext ? 'next' : 'done'}
         submitBehavior={multiline ? 'newline' : submitBehavior}
         onSubmitEditing={onNext}
-        selectTextOnFocus={isNumeric}
         autoComplete="off"
         maxLength={MAX_INPUT_LENGTH}
         maxFontSizeMultiplier={isNumeric ? MAX_FONT_SCALE.display : MAX_FONT_SCALE.text}
@@ -65,23 +67,30 @@ export function InputBox({
         style={[
           styles.input,
           isNumeric && styles.numericInput,
+          isNumeric && !inputProps.value && styles.emptyNumericInput,
           multiline && styles.multilineInput,
           prefix !== undefined && styles.prefixedInput,
+          icon && styles.iconInput,
         ]}
         {...inputProps}
       />
       {/* Laid over the input, so that a tap anywhere in the box focuses it. */}
       <View aria-hidden style={styles.affixes}>
-        <Text color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE.pinned}>
-          {prefix}
-        </Text>
-        <Text
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_FONT_SCALE.pinned}
-          style={styles.unit}
-        >
-          {unit}
-        </Text>
+        {icon && <Icon glyph={icon} color="textSecondary" />}
+        {prefix && (
+          <Text color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE.pinned}>
+            {prefix}
+          </Text>
+        )}
+        {unit && (
+          <Text
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.pinned}
+            style={styles.unit}
+          >
+            {unit}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -102,6 +111,7 @@ const useStyles = createStylesHook((colors) => ({
   input: {
     width: '100%',
     minHeight: TOUCH_TARGET,
+    marginVertical: -BORDER_WIDTH,
     paddingHorizontal: INNER_PADDING,
     paddingVertical: SPACING.sm,
     color: colors.textPrimary,
@@ -114,6 +124,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: SPACING.md,
     textAlignVertical: 'top',
   },
+  emptyNumericInput: { fontFamily: FONTS.regular },
+  iconInput: { paddingLeft: 38 },
   prefixedInput: { paddingLeft: SPACING.xl },
   affixes: {
     position: 'absolute',
@@ -123,8 +135,7 @@ const useStyles = createStylesHook((colors) => ({
     right: INNER_PADDING,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     pointerEvents: 'none',
   },
-  unit: { paddingLeft: 2, backgroundColor: colors.surfaceMuted },
+  unit: { marginLeft: 'auto', paddingLeft: 2, backgroundColor: colors.surfaceMuted },
 }));

@@ -1,4 +1,4 @@
-import type { Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
@@ -16,6 +16,8 @@ interface LengthFieldProps extends LengthText {
   /** Runs from either input, so that whole feet need no stop at the inches. */
   onNext?(): void;
   feetRef?: Ref<TextInput>;
+  /** A button after the two inputs. */
+  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -31,6 +33,7 @@ export function LengthField({
   onNext,
   feetRef,
   style,
+  children,
 }: LengthFieldProps) {
   const hasError = error !== undefined;
   return (
@@ -58,13 +61,14 @@ export function LengthField({
           onNext={onNext}
           style={styles.inches}
         />
+        {children}
       </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  inputs: { flexDirection: 'row', gap: SPACING.xs },
+  inputs: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   feet: { flex: 5 },
   inches: { flex: 4 },
 });

@@ -1,3 +1,5 @@
+import Search from 'lucide-react-native/icons/search';
+
 import { SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { InputBox } from './InputBox';
@@ -16,6 +18,7 @@ export function SearchBox({ label, placeholder, query, onChange, autoFocus }: Se
   return (
     <InputBox
       label={label}
+      icon={Search}
       placeholder={placeholder}
       value={query}
       onChangeText={onChange}

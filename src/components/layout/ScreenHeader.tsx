@@ -57,8 +57,9 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: {
     paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+    minHeight: 66,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -19,15 +19,17 @@ function getDownspoutNoun(result: EdgeResult): string {
   return result.downspoutCount === 1 ? 'downspout' : 'downspouts';
 }
 
-/** "Three 2×3″". */
+/** "Three 2×3″", or "12 of 2×3″" where the count is in digits. */
 export function describeDownspouts(result: EdgeResult): string {
-  return `${formatCountWord(result.downspoutCount)} ${DOWNSPOUT_LABELS[result.downspout]}`;
+  const count = formatCountWord(result.downspoutCount);
+  const separator = /\d/.test(count) ? ' of ' : ' ';
+  return count + separator + DOWNSPOUT_LABELS[result.downspout];
 }
 
-/** "5″ K-style, three 2×3″ downspouts". */
+/** "5″ K-style, 3 downspouts of 2×3″". */
 export function describeSizes(result: EdgeResult): string {
-  const downspouts = describeDownspouts(result).toLowerCase();
-  return `${GUTTER_LABELS[result.gutter]}, ${downspouts} ${getDownspoutNoun(result)}`;
+  const downspouts = formatCount(result.downspoutCount, 'downspout');
+  return `${GUTTER_LABELS[result.gutter]}, ${downspouts} of ${DOWNSPOUT_LABELS[result.downspout]}`;
 }
 
 /** "Gutter 43% · downspouts 100%". */

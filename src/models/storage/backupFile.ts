@@ -55,8 +55,19 @@ const backupSchema = v.object({
 export type Backup = v.InferOutput<typeof backupSchema>;
 export type BackupJob = Backup['jobs'][number];
 
+/** A UTF-16 code unit takes at most this many bytes in UTF-8. */
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+/** Throws rather than write a file that `readBackupFile` would refuse. */
 export function formatBackup(backup: Backup): string {
-  return JSON.stringify({ format: BACKUP_FORMAT, ...createEnvelope(backup) });
+  const text = JSON.stringify({ format: BACKUP_FORMAT, ...createEnvelope(backup) });
+  const isSurelySmall = text.length * MAX_BYTES_PER_CODE_UNIT <= MAX_BACKUP_BYTES;
+  if (!isSurelySmall && new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) {
+    throw new UserFacingError(
+      `Your data is too large for a ${MAX_BACKUP_MB} MB backup. Delete some jobs first.`,
+    );
+  }
+  return text;
 }
 
 function describeInvalidBackup(issue: v.BaseIssue<unknown>): string {

@@ -25,10 +25,17 @@ export async function openAppStore(services: StorageServices, listeners: StoreLi
   const loaded = await loadAppData(services);
   const data = createStore<AppData>(() => loaded.data);
   const queue = createTaskQueue();
-  const context: StoreContext = { ...services, getData: data.getState, commit: data.setState };
+  const { storage, createId, getTimestamp } = services;
+  const context: StoreContext = {
+    storage,
+    createId,
+    getTimestamp,
+    getData: data.getState,
+    commit: data.setState,
+  };
 
-  const draft = createDraftStore(data, loaded.draft, services.createId);
-  persistDraft(draft.state, services.storage, queue, listeners.onDraftWriteError);
+  const draft = createDraftStore(data, loaded.draft, createId);
+  persistDraft(draft.state, storage, queue, listeners.onDraftWriteError);
 
   function bindOperation<Args extends unknown[], Result>(
     operation: (context: StoreContext, ...args: Args) => Promise<Result>,

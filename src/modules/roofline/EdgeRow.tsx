@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 
-import { Touchable } from '../../components/controls/Touchable';
 import { RunThumbnail } from '../../components/drawings/RunThumbnail';
 import { Badge } from '../../components/feedback/Badge';
 import { Figure } from '../../components/Figure';
@@ -10,7 +9,6 @@ import { GUTTER_LABELS } from '../../constants/labels';
 import { WARNINGS } from '../../constants/notes';
 import { SPACING } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
-import { createStylesHook } from '../../hooks/useTheme';
 import type { Edge } from '../../models/edge';
 import { formatCount, formatLength, getLengthMeasures } from '../../models/format';
 import { isOverflowing } from '../../models/sizing/fill';
@@ -38,7 +36,6 @@ function describeRow({ edge, result }: SizedEdge): string {
 }
 
 function EdgeSummary({ edge, result }: SizedEdge) {
-  const styles = useStyles();
   const { isLargeText } = useLayout();
   const length = <Figure measures={getLengthMeasures(edge.lengthFt)} />;
   return (
@@ -80,7 +77,6 @@ export const EdgeRow = memo(function EdgeRow({
   actions,
   onOpenMenu,
 }: EdgeRowProps) {
-  const styles = useStyles();
   const { edge, result } = sizedEdge;
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
@@ -92,28 +88,21 @@ export const EdgeRow = memo(function EdgeRow({
     <SwipeableRow
       itemId={edge.id}
       isAdded={isAdded}
+      aria-label={describeRow(sizedEdge)}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      onPress={() => actions.openEdge(edge)}
+      onLongPress={() => onOpenMenu(edge)}
       onCopy={() => actions.copyEdge(edge)}
       onDelete={() => actions.deleteEdge(edge)}
+      style={styles.row}
     >
-      <View style={styles.backing}>
-        <Touchable
-          aria-label={describeRow(sizedEdge)}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={handleAccessibilityAction}
-          onPress={() => actions.openEdge(edge)}
-          onLongPress={() => onOpenMenu(edge)}
-          style={styles.row}
-        >
-          <EdgeSummary edge={edge} result={result} />
-        </Touchable>
-      </View>
+      <EdgeSummary edge={edge} result={result} />
     </SwipeableRow>
   );
 });
 
-const useStyles = createStylesHook((colors) => ({
-  // Opaque, so that a pressed row does not show the swipe actions beneath it.
-  backing: { backgroundColor: colors.surface },
+const styles = StyleSheet.create({
   row: {
     minHeight: 76,
     padding: SPACING.md,
@@ -125,4 +114,4 @@ const useStyles = createStylesHook((colors) => ({
   text: { flex: 1, gap: 2 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   name: { flexShrink: 1, fontSize: 17 },
-}));
+});

@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
-import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, {
   SwipeDirection,
@@ -9,6 +9,7 @@ import ReanimatedSwipeable, {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { Touchable, type TouchableProps } from '../../components/controls/Touchable';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { ANIMATION_DURATION_MS, MAX_FONT_SCALE, SPACING } from '../../constants/theme';
@@ -35,21 +36,33 @@ function SwipeAction({ kind }: { kind: 'copy' | 'delete' }) {
 const renderCopyAction = () => <SwipeAction kind="copy" />;
 const renderDeleteAction = () => <SwipeAction kind="delete" />;
 
-interface SwipeableRowProps {
+interface SwipeableRowProps extends Omit<TouchableProps, 'onPress'> {
+  onPress(): void;
   /** The list recycles rows, so a new id resets the swipe. */
   itemId: string;
   isAdded: boolean;
   onCopy(): void;
   /** Resolves to false when the deletion failed, and the row then slides back. */
   onDelete(): Promise<boolean>;
-  children: ReactNode;
 }
 
-/** Copies on a swipe to the right. On a swipe to the left it slides out, then deletes. */
-export function SwipeableRow({ itemId, isAdded, onCopy, onDelete, children }: SwipeableRowProps) {
+/**
+ * Copies on a swipe to the right. On a swipe to the left it slides out, then deletes. A touch that
+ * became a swipe is not also a press.
+ */
+export function SwipeableRow({
+  itemId,
+  isAdded,
+  onCopy,
+  onDelete,
+  onPress,
+  ...touchableProps
+}: SwipeableRowProps) {
   const { haptics } = useServices();
   const { contentWidth } = useLayout();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const styles = useStyles();
+  const isSwipingRef = useRef(false);
   const offsetX = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
@@ -96,15 +109,28 @@ export function SwipeableRow({ itemId, isAdded, onCopy, onDelete, children }: Sw
         overshootRight={false}
         renderLeftActions={renderCopyAction}
         renderRightActions={renderDeleteAction}
+        onSwipeableOpenStartDrag={() => {
+          isSwipingRef.current = true;
+        }}
         onSwipeableWillOpen={handleSwipe}
+        childrenContainerStyle={styles.backing}
       >
-        {children}
+        <Touchable
+          {...touchableProps}
+          onPressIn={() => {
+            isSwipingRef.current = false;
+          }}
+          onPress={() => !isSwipingRef.current && onPress()}
+          onLongPress={(event) => !isSwipingRef.current && touchableProps.onLongPress?.(event)}
+        />
       </ReanimatedSwipeable>
     </Animated.View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  // Opaque, so that a pressed row does not show the swipe actions beneath it.
+  backing: { backgroundColor: colors.surface },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   copy: { backgroundColor: colors.accent },
   delete: { backgroundColor: colors.dangerText },

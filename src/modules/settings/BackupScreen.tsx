@@ -7,11 +7,11 @@ import { Card } from '../../components/layout/Card';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { Text } from '../../components/Text';
 import { APP_NAME } from '../../constants/labels';
-import { useAppData, useAppStore } from '../../hooks/store/useAppStore';
+import { useAppStore } from '../../hooks/store/useAppStore';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { useShare } from '../../hooks/useShare';
-import { formatCount, formatDate } from '../../models/format';
+import { formatDate } from '../../models/format';
 import { buildFileName } from '../../models/names';
 import { RestorePreview } from './RestorePreview';
 import { useRestore } from './useRestore';
@@ -20,7 +20,6 @@ function BackupCard() {
   const store = useAppStore();
   const { files, getTimestamp } = useServices();
   const { runningTaskName, runShare } = useShare();
-  const jobCount = useAppData((data) => data.jobs.length);
 
   async function shareBackup() {
     const fileName = buildFileName(
@@ -40,7 +39,9 @@ function BackupCard() {
       <Text role="heading" variant="heading">
         Back up
       </Text>
-      <Text>{`One file holds your ${formatCount(jobCount, 'job')}, prices and settings. Keep it somewhere other than this phone.`}</Text>
+      <Text>
+        One file holds all your jobs, prices and settings. Keep it somewhere other than this phone.
+      </Text>
       <Button
         label="Share a backup"
         icon={Share}

@@ -30,6 +30,8 @@ const LEVEL_COLORS: Record<FillLevel, ColorName> = {
   overflowing: 'dangerText',
 };
 
+const MAX_INLINE_FILL_LENGTH = '999%'.length;
+
 interface GaugeProps {
   title: string;
   size: string;
@@ -44,6 +46,8 @@ const Gauge = memo(function Gauge({ title, size, shape, fillPct }: GaugeProps) {
   const color = LEVEL_COLORS[level];
   const [fillText, levelText] = [formatFill(fillPct), FILL_LEVEL_LABELS[level]];
   const maxScale = MAX_FONT_SCALE.pinned;
+  // Without room for the word beside the fill, it takes the title's line, so the height never changes.
+  const isStacked = isCompact || fillText.length > MAX_INLINE_FILL_LENGTH;
 
   return (
     <View
@@ -56,17 +60,19 @@ const Gauge = memo(function Gauge({ title, size, shape, fillPct }: GaugeProps) {
         shape={shape}
         fillFraction={fillPct / FULL_FILL_PCT}
         waterColor={GAUGE_COLORS[level]}
-        scale={isCompact ? 0.62 : 0.92}
+        scale={isCompact ? 0.6 : 0.84}
       />
       <View style={styles.readout}>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          maxFontSizeMultiplier={maxScale}
-          style={styles.title}
-        >
-          {title}
-        </Text>
+        {!isStacked && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={maxScale}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        )}
         <Text
           variant="bodyStrong"
           maxFontSizeMultiplier={maxScale}
@@ -74,13 +80,13 @@ const Gauge = memo(function Gauge({ title, size, shape, fillPct }: GaugeProps) {
         >
           {size}
         </Text>
-        <View style={styles.fillRow}>
+        <View style={!isStacked && styles.fillRow}>
           <Text
             variant="heading"
             color={color}
             isTabular
             maxFontSizeMultiplier={maxScale}
-            style={[styles.fill, isCompact && styles.compactFill]}
+            style={styles.fill}
           >
             {fillText}
           </Text>
@@ -100,11 +106,14 @@ const Gauge = memo(function Gauge({ title, size, shape, fillPct }: GaugeProps) {
 
 function EmptyGauges({ message }: { message: string | undefined }) {
   const styles = useStyles();
+  const { isCompact } = useLayout();
   return (
     <>
-      <View style={styles.emptyDrawings}>
-        <CrossSection shape="kStyle" fillFraction={0} waterColor="none" scale={0.92} />
-        <CrossSection shape="downspout" fillFraction={0} waterColor="none" scale={0.92} />
+      <View aria-hidden style={styles.emptyDrawings}>
+        <CrossSection shape="kStyle" fillFraction={0} waterColor="none" scale={0.84} />
+        {!isCompact && (
+          <CrossSection shape="downspout" fillFraction={0} waterColor="none" scale={0.84} />
+        )}
       </View>
       <Text
         color="textSecondary"
@@ -120,9 +129,10 @@ function EmptyGauges({ message }: { message: string | undefined }) {
 /** The two capacity gauges. Until the form is valid, the card says what it still needs. */
 export function GaugeCard() {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
   const { edge, result, blockerMessage } = useWholeEvaluation();
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isLargeText && styles.largeTextCard]}>
       {edge && result ? (
         <>
           <Gauge
@@ -148,7 +158,7 @@ export function GaugeCard() {
 
 const useStyles = createStylesHook((colors) => ({
   card: {
-    minHeight: 78,
+    minHeight: 76,
     marginHorizontal: SPACING.lg,
     marginBottom: SPACING.md,
     paddingHorizontal: SPACING.sm,
@@ -162,6 +172,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: 6,
   },
+  largeTextCard: { minHeight: 90 },
   gauge: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   readout: { flex: 1 },
   title: { fontSize: 12, lineHeight: 15 },
@@ -169,12 +180,10 @@ const useStyles = createStylesHook((colors) => ({
   compactSize: { fontSize: 14, lineHeight: 17 },
   fillRow: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: SPACING.xs,
   },
   fill: { lineHeight: 24 },
-  compactFill: { fontSize: 19, lineHeight: 21 },
   divider: { width: 1, height: 46, backgroundColor: colors.border },
   emptyDrawings: { flexDirection: 'row', opacity: 0.3 },
   message: { flex: 1, paddingLeft: SPACING.xs },

@@ -38,7 +38,7 @@ export function MeasurementsCard({ lengthInputRef }: { lengthInputRef: Ref<TextI
   const areaInputRef = useRef<TextInput>(null);
   const columnStyle = !isCompact && styles.column;
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={[styles.fields, !isCompact && styles.sideBySide]}>
         <View style={columnStyle}>
           <RunLengthField inputRef={lengthInputRef} onNext={() => areaInputRef.current?.focus()} />
@@ -54,6 +54,7 @@ export function MeasurementsCard({ lengthInputRef }: { lengthInputRef: Ref<TextI
 }
 
 const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.md, gap: SPACING.sm },
   fields: { gap: SPACING.md },
   sideBySide: { flexDirection: 'row' },
   column: { flex: 1 },

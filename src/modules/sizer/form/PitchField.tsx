@@ -18,7 +18,7 @@ const SPOKEN_LABELS: Record<PitchBand, string> = {
 
 const OPTIONS = PITCH_BANDS.map((value) => ({
   value,
-  label: value === 'low' ? 'Low ≤3/12' : PITCH_LABELS[value],
+  label: PITCH_LABELS[value],
   spokenLabel: SPOKEN_LABELS[value],
 }));
 

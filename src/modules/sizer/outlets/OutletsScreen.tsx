@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
@@ -14,7 +13,6 @@ import { Card } from '../../../components/layout/Card';
 import { Footnote, Section } from '../../../components/layout/Section';
 import { StackScreen } from '../../../components/layout/StackScreen';
 import type { SizingMethod } from '../../../constants/options';
-import { SPACING } from '../../../constants/theme';
 import { useSizingMethod } from '../../../hooks/store/useActiveJob';
 import { useDraft } from '../../../hooks/store/useAppStore';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -89,22 +87,20 @@ const OutletRow = memo(function OutletRow({
 }: OutletRowProps) {
   const { typeOutlet, removeOutlet } = useOutletActions();
   return (
-    <View style={styles.row}>
-      <LengthField
-        label={`Outlet ${index + 1}`}
-        feet={feet}
-        inches={inches}
-        error={error}
-        onChange={(text) => typeOutlet(index, text)}
-        style={styles.field}
-      />
+    <LengthField
+      label={`Outlet ${index + 1}`}
+      feet={feet}
+      inches={inches}
+      error={error}
+      onChange={(text) => typeOutlet(index, text)}
+    >
       <IconButton
         icon={Trash}
         label={`Remove outlet ${index + 1}`}
         isDisabled={!canRemove}
         onPress={() => removeOutlet(index)}
       />
-    </View>
+    </LengthField>
   );
 });
 
@@ -162,8 +158,3 @@ export function OutletsScreen() {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { marginRight: -SPACING.sm, flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
-  field: { flex: 1 },
-});
