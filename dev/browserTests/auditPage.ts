@@ -33,7 +33,7 @@ export function findSmallTargets(page: Page): Promise<string[]> {
 /** Text that is wider than its own box or its parent's, apart from text that ends in an ellipsis. */
 export function findOverflowingText(page: Page): Promise<string[]> {
   return page.evaluate(() =>
-    [...document.querySelectorAll('[dir]')].flatMap((element) => {
+    [...document.querySelectorAll('[dir]:not(input, textarea)')].flatMap((element) => {
       const box = element.getBoundingClientRect();
       const parentBox = element.parentElement?.getBoundingClientRect() ?? box;
       const isCutOff = element.scrollWidth > element.clientWidth + 1;

@@ -19,5 +19,7 @@ export async function openScene(preview: Preview, scene: Scene, options: AppOpti
   await app.page.locator('[role=heading], [role=progressbar]').first().waitFor();
   await scene.prepare?.(app.page);
   await app.page.waitForTimeout(SETTLE_DELAY_MS);
+  // A modal gets its role when its opening animation ends.
+  await app.page.locator('[aria-modal]:not([role])').waitFor({ state: 'detached' });
   return app;
 }

@@ -110,7 +110,7 @@ export const SIZER_SCENES: Scene[] = [
   ),
   createEdgeScene('roof-area-invalid', FRONT, async (page) => {
     await pressButton(page, 'Work it out');
-    await pressButton(page, 'Triangle');
+    await pressButton(page, /^Triangle,/);
     await fillInput(page, 'Section 1 depth, feet', '4o');
   }),
   createEdgeScene(

@@ -48,7 +48,7 @@ describe('a run that no gutter fits', () => {
 
   test('shows the warning and points to flow-based sizing', () => {
     expect(screen.getByText(/Split this run or add downspouts/)).toBeOnTheScreen();
-    expect(getControl('button', 'Try flow-based sizing')).toBeOnTheScreen();
+    expect(getControl('button', /^Try flow-based sizing/)).toBeOnTheScreen();
   });
 
   test('is saved as equal runs by a split', async () => {

@@ -129,7 +129,7 @@ describe.each(['Roofline', 'Order'])('corners on %s', (tab) => {
     await openTab(tab);
     await pressButton('Make them all 6″ K-style');
     await openTab('Roofline');
-    expect(getControl('button', /^Front, 30 ft, 6″ K-style/)).toBeOnTheScreen();
+    expect(getControl('button', /^Front, 6″ K-style/)).toBeOnTheScreen();
   });
 
   test('without a partner are pointed out', async () => {

@@ -78,7 +78,7 @@ describe('a blank form', () => {
     await chooseOption('Porch');
     await pressButton('Save');
     await restartApp(services);
-    expect(getControl('button', 'Porch, 20 ft, 5″ K-style, 1 downspout')).toBeOnTheScreen();
+    expect(getControl('button', 'Porch, 5″ K-style, 1 downspout, 20 ft')).toBeOnTheScreen();
   });
 
   test('reopens half typed after a restart', async () => {

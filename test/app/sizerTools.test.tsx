@@ -42,7 +42,7 @@ describe('Find my city', () => {
   test('offers the 100-year storm', async () => {
     await typeText('City or state', 'chicago');
     await chooseOption('100-year storm');
-    expect(getControl('button', 'Chicago, Illinois, 9.5 in/hr')).toBeOnTheScreen();
+    expect(getControl('button', 'Chicago, Illinois, SMACNA, 9.5 in/hr')).toBeOnTheScreen();
   });
 
   test('says what to do when nothing matches', async () => {
@@ -56,11 +56,11 @@ describe('the roof area helper, with 400 sq ft and an upper roof of 750', () => 
   beforeEach(async () => {
     services = await openInSizer({ lengthFt: 40, pitchBand: 'low' });
     await pressButton('Work it out');
-    await pressButton('Rectangle');
+    await pressButton(/^Rectangle,/);
     await typeText('Section 1 depth, feet', '10');
-    await pressButton('Upper roof');
+    await pressButton(/^Upper roof,/);
     await pressButton('Take it from a saved edge');
-    await pressButton('Upper');
+    await pressButton(/^Upper,/);
   });
 
   test('sizes the edge for 1,150 sq ft', async () => {

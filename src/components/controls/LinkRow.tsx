@@ -22,8 +22,7 @@ export function LinkRow({ label, value, detail, icon, kind = 'link', onPress }: 
   const isDestructive = kind === 'destructiveAction';
   return (
     <Touchable
-      aria-label={value ? `${label}, ${value}` : label}
-      accessibilityHint={detail}
+      aria-label={[label, detail, value].filter(Boolean).join(', ')}
       onPress={() => onPress()}
       style={rowStyles.row}
     >

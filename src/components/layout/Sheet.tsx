@@ -26,6 +26,8 @@ function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
       {...props}
+      accessibilityLabel="Dismiss"
+      accessibilityHint="Closes the sheet"
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={1}

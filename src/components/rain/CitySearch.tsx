@@ -40,7 +40,7 @@ interface CityRowProps {
 const CityRow = memo(function CityRow({ city, rainInHr, onSelect }: CityRowProps) {
   return (
     <Touchable
-      aria-label={`${city.name}, ${city.state}, ${formatRain(rainInHr)}`}
+      aria-label={`${city.name}, ${city.state}, ${city.source}, ${formatRain(rainInHr)}`}
       onPress={() => onSelect(rainInHr)}
       style={rowStyles.row}
     >

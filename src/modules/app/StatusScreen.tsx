@@ -40,7 +40,8 @@ export function LoadingScreen() {
       <ActivityIndicator
         size="large"
         color={colors.accent}
-        aria-label="Loading"
+        accessible
+        accessibilityLabel="Loading"
         style={styles.spinner}
       />
     </Screen>

@@ -21,15 +21,16 @@ const ACCESSIBILITY_ACTIONS = [
   { name: 'delete', label: 'Delete' },
 ];
 
+/** The row's text in the order that it is shown, so that voice control can address it. */
 function describeRow({ edge, result }: SizedEdge): string {
   return [
     edge.name,
-    formatLength(edge.lengthFt),
+    isOverflowing(result) && 'Overflows',
+    edge.isSample && 'Sample',
     GUTTER_LABELS[result.gutter],
     formatCount(result.downspoutCount, 'downspout'),
-    isOverflowing(result) && 'overflows',
-    edge.isSample && 'sample',
     result.hasCrowdedDownspouts && WARNINGS.crowdedDownspouts,
+    formatLength(edge.lengthFt),
   ]
     .filter(Boolean)
     .join(', ');

@@ -78,6 +78,12 @@ export function SwipeableRow({
     offsetX.set(withTiming(0, TIMING));
   }, [isAdded, itemId, contentWidth, offsetX]);
 
+  /** Returns false, so that the row inside still gets the touch. */
+  function handleTouchStart() {
+    isSwipingRef.current = false;
+    return false;
+  }
+
   async function finishDelete() {
     if (await onDelete()) return;
     swipeableRef.current?.close();
@@ -100,7 +106,7 @@ export function SwipeableRow({
   }
 
   return (
-    <Animated.View style={slideStyle}>
+    <Animated.View style={slideStyle} onStartShouldSetResponderCapture={handleTouchStart}>
       <ReanimatedSwipeable
         ref={swipeableRef}
         leftThreshold={SWIPE_THRESHOLD}
@@ -117,9 +123,8 @@ export function SwipeableRow({
       >
         <Touchable
           {...touchableProps}
-          onPressIn={() => {
-            isSwipingRef.current = false;
-          }}
+          pressedStyle={styles.pressed}
+
           onPress={() => !isSwipingRef.current && onPress()}
           onLongPress={(event) => !isSwipingRef.current && touchableProps.onLongPress?.(event)}
         />
@@ -129,7 +134,7 @@ export function SwipeableRow({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  // Opaque, so that a pressed row does not show the swipe actions beneath it.
+  pressed: { backgroundColor: colors.surfaceMuted },
   backing: { backgroundColor: colors.surface },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   copy: { backgroundColor: colors.accent },
