@@ -1,3 +1,4 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
@@ -26,4 +27,9 @@ export type StackParams = {
 
 export function useAppNavigation() {
   return useNavigation<NativeStackNavigationProp<StackParams>>();
+}
+
+/** For a screen in a tab. Going straight to another tab spares the stack a render. */
+export function useTabNavigation() {
+  return useNavigation<BottomTabNavigationProp<TabParams>>();
 }

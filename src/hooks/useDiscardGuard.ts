@@ -19,9 +19,10 @@ export function useDiscardGuard(hasChanges: boolean) {
     }
   });
 
-  return function closeAfterSave(closeScreen = () => navigation.goBack()): void {
+  return function closeAfterSave(closeScreen?: () => void): void {
     if (isSavedRef.current) return;
     isSavedRef.current = true;
-    closeScreen();
+    if (closeScreen) closeScreen();
+    else navigation.goBack();
   };
 }

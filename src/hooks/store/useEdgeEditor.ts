@@ -1,6 +1,6 @@
 import type { Edge } from '../../models/edge';
 import { hasChanges } from '../../models/form/edgeDraft';
-import { useAppNavigation } from '../useAppNavigation';
+import { useTabNavigation } from '../useAppNavigation';
 import { DISCARD_REQUEST, useConfirm } from '../useConfirm';
 import { useAppStore } from './useAppStore';
 
@@ -18,22 +18,22 @@ export function useDraftGuard() {
   };
 }
 
-/** Opens the Sizer from another screen. */
+/** Opens the Sizer from another tab. */
 export function useEdgeEditor() {
   const { draft } = useAppStore();
-  const navigation = useAppNavigation();
+  const navigation = useTabNavigation();
   const runAfterDiscard = useDraftGuard();
 
   return {
     addEdge: () =>
       runAfterDiscard(() => {
         draft.openNextEdge();
-        navigation.navigate('Tabs', { screen: 'Sizer', params: { shouldFocusLength: true } });
+        navigation.navigate('Sizer', { shouldFocusLength: true });
       }),
     openEdge: (edge: Edge) =>
       runAfterDiscard(() => {
         draft.openEdge(edge);
-        navigation.navigate('Tabs', { screen: 'Sizer' });
+        navigation.navigate('Sizer');
       }),
   };
 }

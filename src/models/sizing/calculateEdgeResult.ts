@@ -56,6 +56,11 @@ const SIZING_FUNCTIONS: Record<SizingMethod, (request: SizingRequest) => Sizing>
   flowBased: sizeByFlow,
 };
 
+/** The sizes and gauges alone, for a search that does not need the layout of each candidate. */
+export function calculateSizing(edge: EdgeInput, sizingMethod: SizingMethod): Sizing {
+  return SIZING_FUNCTIONS[sizingMethod](createSizingRequest(edge));
+}
+
 /**
  * The hanging spec of a valid edge. A `roofAreaSqFt` of 0 gives the layout for the length alone.
  *

@@ -12,9 +12,10 @@ import { DOWNSPOUT_COUNT_RANGE } from '../../constants/limits';
 import type { GutterSize, SizingMethod } from '../../constants/options';
 import { sortAscending } from '../arithmetic';
 import type { EdgeInput } from '../edge';
-import { calculateEdgeResult, type EdgeResult } from './calculateEdgeResult';
+import { calculateEdgeResult, calculateSizing, type EdgeResult } from './calculateEdgeResult';
 import { isOverflowing } from './fill';
 import { findOpenPosition } from './placedOutlets';
+import type { Sizing } from './sizingRequest';
 import { buildEqualRun, getMaxRunCount } from './splitEdge';
 
 const MAX_FIX_COUNT = 3;
@@ -36,38 +37,41 @@ function evaluateFix(search: FixSearch, edge: EdgeInput, runCount = 1): Fix {
   return { edge, result: calculateEdgeResult(edge, search.sizingMethod), runCount };
 }
 
-function isWorking(search: FixSearch, { result }: Fix): boolean {
-  return (
-    !isOverflowing(result) &&
-    result.troughFillPct <= search.maxTroughFillPct &&
-    !result.hasCrowdedDownspouts
-  );
+function isWithinCapacity(search: FixSearch, { troughGauge, downspoutGauge }: Sizing): boolean {
+  return troughGauge.fillPct <= search.maxTroughFillPct && downspoutGauge.fillPct <= FULL_FILL_PCT;
 }
 
-/** `current` with one more downspout, or undefined when it would be too close to another. */
-function addDownspout(search: FixSearch, current: Fix): Fix | undefined {
-  const { edge, result } = current;
-  if (result.downspoutCount >= DOWNSPOUT_COUNT_RANGE.max) return undefined;
+/** `edge` with one more than its `count` downspouts, or undefined when there is no room for one. */
+function addDownspout(edge: EdgeInput, count: number): EdgeInput | undefined {
+  if (count >= DOWNSPOUT_COUNT_RANGE.max) return undefined;
+  if (!edge.outletPositionsFt) return { ...edge, downspoutCountChoice: count + 1 };
 
-  if (edge.outletPositionsFt) {
-    const open = findOpenPosition(edge.outletPositionsFt, edge.lengthFt);
-    if (!open || open.clearanceFt < MIN_BUILDABLE_DOWNSPOUT_GAP_FT) return undefined;
-    const outletPositionsFt = sortAscending([...edge.outletPositionsFt, open.positionFt]);
-    return evaluateFix(search, { ...edge, outletPositionsFt });
-  }
-  const next = evaluateFix(search, { ...edge, downspoutCountChoice: result.downspoutCount + 1 });
-  const gapFt = next.result.smallestOutletGapFt ?? Infinity;
-  return gapFt < MIN_BUILDABLE_DOWNSPOUT_GAP_FT ? undefined : next;
+  const open = findOpenPosition(edge.outletPositionsFt, edge.lengthFt);
+  if (!open || open.clearanceFt < MIN_BUILDABLE_DOWNSPOUT_GAP_FT) return undefined;
+  return {
+    ...edge,
+    outletPositionsFt: sortAscending([...edge.outletPositionsFt, open.positionFt]),
+  };
 }
 
 /** `edge` with the fewest added downspouts that work, which may be none. */
 function findFewestDownspouts(search: FixSearch, edge: EdgeInput): Fix | undefined {
-  let fix: Fix | undefined = evaluateFix(search, edge);
+  let candidate = edge;
+  let sizing = calculateSizing(edge, search.sizingMethod);
   const isTroughFixed = search.sizingMethod === 'capacityTable';
-  if (isTroughFixed && fix.result.troughFillPct > search.maxTroughFillPct) return undefined;
+  if (isTroughFixed && sizing.troughGauge.fillPct > search.maxTroughFillPct) return undefined;
 
-  while (fix && !isWorking(search, fix)) fix = addDownspout(search, fix);
-  return fix;
+  while (!isWithinCapacity(search, sizing)) {
+    const nextCandidate = addDownspout(candidate, sizing.downspoutCount);
+    if (!nextCandidate) return undefined;
+    candidate = nextCandidate;
+    sizing = calculateSizing(candidate, search.sizingMethod);
+  }
+
+  const fix = evaluateFix(search, candidate);
+  const isRespaced = candidate.downspoutCountChoice !== edge.downspoutCountChoice;
+  const isTooClose = (fix.result.smallestOutletGapFt ?? Infinity) < MIN_BUILDABLE_DOWNSPOUT_GAP_FT;
+  return fix.result.hasCrowdedDownspouts || (isRespaced && isTooClose) ? undefined : fix;
 }
 
 /** The working combinations of downspout size and count for the gutter of `edge`, least work first. */
@@ -105,8 +109,12 @@ function findKStyleFix(search: FixSearch, current: Fix): Fix | undefined {
 
 function findSplitFix(search: FixSearch, edge: EdgeInput): Fix | undefined {
   for (let runCount = 2; runCount <= getMaxRunCount(edge); runCount++) {
-    const fix = evaluateFix(search, buildEqualRun(edge, runCount), runCount);
-    if (isWorking(search, fix)) return fix;
+    const run = buildEqualRun(edge, runCount);
+    const sizing = calculateSizing(run, search.sizingMethod);
+    const maxCount = run.lengthFt / MIN_BUILDABLE_DOWNSPOUT_GAP_FT;
+    if (!isWithinCapacity(search, sizing) || sizing.downspoutCount > maxCount) continue;
+    const fix = evaluateFix(search, run, runCount);
+    if (!fix.result.hasCrowdedDownspouts) return fix;
   }
   return undefined;
 }

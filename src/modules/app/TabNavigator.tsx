@@ -7,6 +7,7 @@ import { ProfilesScreen } from '../profiles/ProfilesScreen';
 import { RooflineScreen } from '../roofline/RooflineScreen';
 import { SettingsSheet } from '../settings/SettingsSheet';
 import { SizerScreen } from '../sizer/SizerScreen';
+import { PausedWhileHidden } from './PausedWhileHidden';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -27,6 +28,7 @@ export function TabNavigator() {
       initialRouteName="Roofline"
       backBehavior="initialRoute"
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <PausedWhileHidden>{children}</PausedWhileHidden>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Sizer" component={SizerScreen} />

@@ -1,12 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
 
 import { Button } from '../../components/controls/Button';
 import { HouseDrawing } from '../../components/drawings/HouseDrawing';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { List } from '../../components/layout/List';
+import { List, type ListRef } from '../../components/layout/List';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScreenScrollView } from '../../components/layout/ScreenScrollView';
@@ -67,7 +66,7 @@ function EmptyOrder() {
 
 function OrderList({ lines }: { lines: OrderLine[] }) {
   const [isSharingPrices, setIsSharingPrices] = useState(false);
-  const listRef = useRef<FlashListRef<OrderLine>>(null);
+  const listRef = useRef<ListRef<OrderLine>>(null);
   useScrollToTop(listRef);
   const hasPrices = lines.some((line) => line.unitPriceCents !== null);
   return (

@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
 import Copy from 'lucide-react-native/icons/copy';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,7 +6,7 @@ import { useRef, useState } from 'react';
 
 import { Banner } from '../../components/feedback/Banner';
 import { ActionSheet } from '../../components/layout/ActionSheet';
-import { List } from '../../components/layout/List';
+import { List, type ListRef } from '../../components/layout/List';
 import { Footnote, Stack } from '../../components/layout/Section';
 import { SectionHeader } from '../../components/layout/SectionHeader';
 import { useSizedEdges } from '../../hooks/store/useActiveJob';
@@ -39,7 +38,7 @@ export function EdgeList() {
   const addedIds = useAddedEdgeIds(useAppData((data) => data.edges));
   const actions = useEdgeActions();
   const [menuEdge, setMenuEdge] = useState<Edge | null>(null);
-  const listRef = useRef<FlashListRef<SizedEdge>>(null);
+  const listRef = useRef<ListRef<SizedEdge>>(null);
   useScrollToTop(listRef);
 
   return (

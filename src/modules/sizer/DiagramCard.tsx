@@ -10,7 +10,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { buildDiagram, DIAGRAM_METRICS } from '../../models/diagram/buildDiagram';
 import { formatNumber, getLengthMeasures, type Measure } from '../../models/format';
 import { calculateEdgeResult } from '../../models/sizing/calculateEdgeResult';
-import { useWholeEvaluation } from './useSizerForm';
+import { useDeferredEvaluation } from './useSizerForm';
 
 const EXAMPLE_EDGE = { ...DEFAULT_EDGE_CHOICES, ...SAMPLE_HOUSE[0], roofAreaSqFt: 0 };
 const EXAMPLE_RESULT = calculateEdgeResult(EXAMPLE_EDGE, 'capacityTable');
@@ -55,7 +55,7 @@ const RunFigures = memo(function RunFigures({
 /** The live pitch diagram and its figures. It has one height with and without a length. */
 export function DiagramCard() {
   const { contentWidth } = useLayout();
-  const { previewEdge, result, errors } = useWholeEvaluation();
+  const { previewEdge, result, errors } = useDeferredEvaluation((evaluation) => evaluation);
   const diagram = buildDiagram(previewEdge ?? EXAMPLE_EDGE, result ?? EXAMPLE_RESULT, contentWidth);
   return (
     <BlueprintPanel>

@@ -22,7 +22,7 @@ import {
   getFillLevel,
   type FillLevel,
 } from '../../models/sizing/fill';
-import { useWholeEvaluation } from './useSizerForm';
+import { useDeferredEvaluation } from './useSizerForm';
 
 const LEVEL_COLORS: Record<FillLevel, ColorName> = {
   good: 'successText',
@@ -130,7 +130,7 @@ function EmptyGauges({ message }: { message: string | undefined }) {
 export function GaugeCard() {
   const styles = useStyles();
   const { isLargeText } = useLayout();
-  const { edge, result, blockerMessage } = useWholeEvaluation();
+  const { edge, result, blockerMessage } = useDeferredEvaluation((evaluation) => evaluation);
   return (
     <View style={[styles.card, isLargeText && styles.largeTextCard]}>
       {edge && result ? (

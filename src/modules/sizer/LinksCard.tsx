@@ -7,12 +7,12 @@ import { Card } from '../../components/layout/Card';
 import { SIZING_METHOD_LABELS } from '../../constants/labels';
 import { useSizingMethod } from '../../hooks/store/useActiveJob';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useEvaluation } from './useSizerForm';
+import { useDeferredEvaluation } from './useSizerForm';
 
 export function LinksCard() {
   const navigation = useAppNavigation();
   const sizingMethod = useSizingMethod();
-  const isValid = useEvaluation(({ edge }) => edge !== undefined);
+  const isValid = useDeferredEvaluation(({ edge }) => edge !== undefined);
   return (
     <Card isDivided>
       {isValid && (

@@ -8,7 +8,7 @@ import { Section } from '../../components/layout/Section';
 import { NOTES } from '../../constants/notes';
 import { useDraft } from '../../hooks/store/useAppStore';
 import { collectChoiceNotes } from '../../models/sizing/collectNotes';
-import { useEvaluation } from './useSizerForm';
+import { useDeferredEvaluation } from './useSizerForm';
 
 const SEPARATOR = '\n';
 const ADVICE: readonly string[] = Object.values(NOTES);
@@ -16,7 +16,7 @@ const ADVICE: readonly string[] = Object.values(NOTES);
 /** The advice for the edge. Warnings are in the verdict instead. */
 export function NotesSection() {
   // Joined, so that the section renders only when the set of notes changes.
-  const resultNotes = useEvaluation(({ result }) => result?.notes.join(SEPARATOR));
+  const resultNotes = useDeferredEvaluation(({ result }) => result?.notes.join(SEPARATOR));
   const choiceNotes = useDraft(({ form }) => collectChoiceNotes(form.choices).join(SEPARATOR));
   const notes = (resultNotes ?? choiceNotes)
     .split(SEPARATOR)

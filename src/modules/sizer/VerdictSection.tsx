@@ -39,7 +39,7 @@ const Verdict = memo(function Verdict({ form }: { form: EdgeForm }) {
   );
 });
 
-/** Says what rain the edge copes with, or why it overflows. It renders after the gauges have. */
+/** Says what rain the edge copes with, or why it overflows. */
 export function VerdictSection({ heldForm }: { heldForm: EdgeForm | null }) {
   const form = useDeferredValue(useDraft((draft) => heldForm ?? draft.form));
   return <Verdict form={form} />;

@@ -2,7 +2,7 @@ import { Keyboard } from 'react-native';
 
 import { useAppStore } from '../../hooks/store/useAppStore';
 import { useUndoableChange } from '../../hooks/store/useUndoableChange';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppNavigation, useTabNavigation } from '../../hooks/useAppNavigation';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import type { EdgeInput } from '../../models/edge';
@@ -14,6 +14,7 @@ import { parseEdgeForm } from '../../models/form/parseEdgeForm';
 export function useSaveDraft() {
   const store = useAppStore();
   const navigation = useAppNavigation();
+  const tabNavigation = useTabNavigation();
   const attemptAction = useAttempt();
   const runUndoableChange = useUndoableChange();
   const { runTask } = useExclusiveTask();
@@ -26,8 +27,9 @@ export function useSaveDraft() {
       const name = edge.name || getPlaceholderName(store.data.getState().edges, draft.edgeId);
       Keyboard.dismiss();
       if (!(await writeEdge(draft, { ...edge, name }))) return;
+      // In this order the Sizer is already hidden, so clearing it renders nothing.
+      tabNavigation.navigate('Roofline');
       store.draft.openNextEdge();
-      navigation.navigate('Tabs', { screen: 'Roofline' });
     });
   }
 

@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { useSizingMethod } from '../../hooks/store/useActiveJob';
 import { useAppData, useDraft } from '../../hooks/store/useAppStore';
 import { getPlaceholderName, type EdgeChoices } from '../../models/form/edgeForm';
@@ -16,6 +18,14 @@ export function useEvaluation<T>(select: (evaluation: EdgeEvaluation) => T): T {
 
 export function useWholeEvaluation(): EdgeEvaluation {
   return useEvaluation((evaluation) => evaluation);
+}
+
+/**
+ * As `useEvaluation`, for what shows a result. The typed character renders first and the results
+ * straight after, in a render that the next keystroke or slider step can interrupt.
+ */
+export function useDeferredEvaluation<T>(select: (evaluation: EdgeEvaluation) => T): T {
+  return useDeferredValue(useEvaluation(select));
 }
 
 export function usePlaceholderName(): string {

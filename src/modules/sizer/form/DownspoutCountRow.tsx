@@ -8,7 +8,7 @@ import { DOWNSPOUT_COUNT_RANGE } from '../../../constants/limits';
 import { SPACING } from '../../../constants/theme';
 import { useAppStore } from '../../../hooks/store/useAppStore';
 import { clampNumber } from '../../../models/arithmetic';
-import { useChoice, useEvaluation } from '../useSizerForm';
+import { useChoice, useDeferredEvaluation } from '../useSizerForm';
 
 const { min, max } = DOWNSPOUT_COUNT_RANGE;
 
@@ -16,7 +16,7 @@ const { min, max } = DOWNSPOUT_COUNT_RANGE;
 export function DownspoutCountRow() {
   const { draft } = useAppStore();
   const choice = useChoice('downspoutCountChoice');
-  const resultCount = useEvaluation(({ result }) => result?.downspoutCount);
+  const resultCount = useDeferredEvaluation(({ result }) => result?.downspoutCount);
   const isAuto = choice === 'auto';
   const count = isAuto ? (resultCount ?? 0) : choice;
   const autoText = resultCount === undefined ? 'Auto' : `Auto · ${resultCount}`;

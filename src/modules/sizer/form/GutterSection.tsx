@@ -13,7 +13,7 @@ import { FINISHES, OUTLET_ENDS } from '../../../constants/options';
 import { SPACING } from '../../../constants/theme';
 import { useAppStore, useDraft } from '../../../hooks/store/useAppStore';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useChoice, useEvaluation } from '../useSizerForm';
+import { useChoice, useDeferredEvaluation } from '../useSizerForm';
 import { DownspoutCountRow } from './DownspoutCountRow';
 import { DownspoutSizeRow, GutterSizeRow } from './SizeRows';
 
@@ -74,7 +74,7 @@ function SnowRow() {
 export function GutterSection() {
   const navigation = useAppNavigation();
   const placedCount = useDraft(({ form }) => form.outlets.length);
-  const hasLength = useEvaluation(({ previewEdge }) => previewEdge !== undefined);
+  const hasLength = useDeferredEvaluation(({ previewEdge }) => previewEdge !== undefined);
   const openOutlets = () => navigation.navigate('Outlets');
 
   return (

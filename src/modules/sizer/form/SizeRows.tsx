@@ -2,7 +2,7 @@ import { SelectRow } from '../../../components/controls/SelectRow';
 import { DOWNSPOUT_LABELS, GUTTER_LABELS } from '../../../constants/labels';
 import { DOWNSPOUT_CHOICES, GUTTER_CHOICES, type GutterChoice } from '../../../constants/options';
 import { useAppStore } from '../../../hooks/store/useAppStore';
-import { useChoice, useEvaluation } from '../useSizerForm';
+import { useChoice, useDeferredEvaluation } from '../useSizerForm';
 
 const AUTO_GUTTER_DETAILS: Partial<Record<GutterChoice, string>> = {
   auto: 'The smallest K-style that stays 85% full or less',
@@ -24,7 +24,7 @@ const DOWNSPOUT_OPTIONS = DOWNSPOUT_CHOICES.map((value) => ({
 export function GutterSizeRow() {
   const { draft } = useAppStore();
   const choice = useChoice('gutterChoice');
-  const size = useEvaluation(({ edge, result }) => edge && result?.gutter);
+  const size = useDeferredEvaluation(({ edge, result }) => edge && result?.gutter);
   const valueText =
     size && size !== choice ? `Auto · ${GUTTER_LABELS[size]}` : GUTTER_LABELS[choice];
   return (
@@ -41,7 +41,7 @@ export function GutterSizeRow() {
 export function DownspoutSizeRow() {
   const { draft } = useAppStore();
   const choice = useChoice('downspoutChoice');
-  const size = useEvaluation(({ edge, result }) => edge && result?.downspout);
+  const size = useDeferredEvaluation(({ edge, result }) => edge && result?.downspout);
   const valueText =
     size && size !== choice ? `Auto · ${DOWNSPOUT_LABELS[size]}` : DOWNSPOUT_LABELS[choice];
   return (
