@@ -23,7 +23,7 @@ export function createTestServices(storage: MemoryStorage = createMemoryStorage(
   };
 }
 
-export type TestServices = ReturnType<typeof createTestServices>;
+type TestServices = ReturnType<typeof createTestServices>;
 
 /** Advances the fake clock, running the writes, renders and animation frames that fall due. */
 export async function advanceTime(durationMs = 40): Promise<void> {

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime } from './renderApp';
+
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type Name = string | RegExp;
 
@@ -20,7 +22,7 @@ export const pressButton = (name: Name) => pressControl('button', name);
 export const chooseOption = (name: Name) => pressControl('radio', name);
 export const toggleCheckbox = (name: Name) => pressControl('checkbox', name);
 export const toggleSwitch = (name: Name) => pressControl('switch', name);
-export const openTab = (name: Name) => pressControl('tab', name);
+export const openTab = (name: Name) => pressControl(TAB_ROLE, name);
 
 export function getInput(label: Name) {
   return screen.getByLabelText(label);

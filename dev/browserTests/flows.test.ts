@@ -17,7 +17,8 @@ import {
   waitForText,
 } from '../harness/actions';
 import { createVariedEdges } from '../harness/dataSets';
-import { startPreview } from '../harness/startPreview';
+import { PHONES, startPreview } from '../harness/startPreview';
+import { findOverflowingText } from './auditPage';
 
 let preview;
 let app;
@@ -86,22 +87,25 @@ test('an edge is created, edited and shared with the network cut', async () => {
   assert.match((await captureShare(page, 'Share as text')).text, /\(4 pieces of 10 ft\) — 40 ft/);
 });
 
-test('the form does not move while an edge is typed', async () => {
-  const page = await openApp();
-  await enterEdge(page, '', '');
-  const input = findControl(page, 'textbox', 'Name');
-  const { y: expectedY } = await input.boundingBox();
-  for (const [length, area] of [
-    ['4', ''],
-    ['42', '6'],
-    ['42', '650'],
-    ['42', '3000'],
-  ]) {
-    await fillInput(page, 'Run length, feet', length);
-    await fillInput(page, 'Roof area, square feet', area);
-    assert.equal((await input.boundingBox()).y, expectedY, `length ${length}, area ${area}`);
-  }
-});
+for (const width of [320, 360, 375, 390])
+  test(`the form does not move while an edge is typed, ${width} pt wide`, async () => {
+    const page = await openApp({ phone: { ...PHONES.large, width } });
+    await enterEdge(page, '', '');
+    const input = findControl(page, 'textbox', 'Name');
+    const { y: expectedY } = await input.boundingBox();
+    for (const [length, area] of [
+      ['4', ''],
+      ['42', '6'],
+      ['42', '650'],
+      ['42', '3000'],
+    ]) {
+      await fillInput(page, 'Run length, feet', length);
+      await fillInput(page, 'Roof area, square feet', area);
+      await page.waitForTimeout(150);
+      assert.deepEqual(await findOverflowingText(page), []);
+      assert.equal((await input.boundingBox()).y, expectedY, `length ${length}, area ${area}`);
+    }
+  });
 
 test('a sheet closes after a choice, and opens again', async () => {
   const page = await openAppWithEdges([createEdge()]);

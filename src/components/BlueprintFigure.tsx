@@ -10,10 +10,17 @@ interface BlueprintFigureProps {
   measures: readonly Measure[];
   caption: string;
   variant?: TextVariant;
+  /** Takes a larger share of its row, for a long caption. */
+  isWide?: boolean;
 }
 
 /** A figure above its caption, on a `BlueprintPanel`. A screen reader says them as one phrase. */
-export function BlueprintFigure({ measures, caption, variant = 'figure' }: BlueprintFigureProps) {
+export function BlueprintFigure({
+  measures,
+  caption,
+  variant = 'figure',
+  isWide,
+}: BlueprintFigureProps) {
   const { isLargeText } = useLayout();
   const spokenValue = measures.map(({ value, unit }) => `${value} ${unit}`.trim()).join(' ');
   return (
@@ -21,7 +28,7 @@ export function BlueprintFigure({ measures, caption, variant = 'figure' }: Bluep
       accessible
       role="group"
       aria-label={`${spokenValue} ${caption}`}
-      style={[styles.figure, isLargeText && styles.largeFigure]}
+      style={[styles.figure, isWide && styles.wideFigure, isLargeText && styles.largeFigure]}
     >
       <Figure
         measures={measures}
@@ -38,6 +45,7 @@ export function BlueprintFigure({ measures, caption, variant = 'figure' }: Bluep
 
 const styles = StyleSheet.create({
   figure: { flexGrow: 1, flexBasis: 0 },
+  wideFigure: { flexGrow: 1.25 },
   largeFigure: {
     flexBasis: '100%',
     flexDirection: 'row',

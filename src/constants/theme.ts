@@ -88,7 +88,7 @@ export const FONTS = {
 } as const;
 
 /** Text that is already large, or sits in pinned bars, scales less so that content keeps its room. */
-export const MAX_FONT_SCALE = { text: 2, display: 1.4, pinned: 1.25 } as const;
+export const MAX_FONT_SCALE = { text: 2, display: 1.6, pinned: 1.25 } as const;
 
 export const TEXT_STYLES = {
   hero: { fontFamily: FONTS.display, fontSize: 38, lineHeight: 44 },

@@ -96,7 +96,11 @@ export function formatList(items: readonly string[]): string {
 
 /** "January 10, 2027", in the phone's time zone. */
 export function formatDate(timestamp: string): string {
-  return new Date(timestamp).toLocaleDateString('en-US', { dateStyle: 'long' });
+  return new Date(timestamp).toLocaleDateString('en-US', {
+    year: 'numeric',
+    month: 'long',
+    day: 'numeric',
+  });
 }
 
 export function capitalizeFirst(text: string): string {

@@ -44,7 +44,7 @@ describe('the settings sheet', () => {
   });
 
   test('hides the screen behind it from screen readers', () => {
-    expect(screen.queryByRole('tab')).toBeNull();
+    expect(screen.queryByLabelText('Order')).toBeNull();
   });
 
   test('deletes temporary files with all data', async () => {
@@ -90,7 +90,7 @@ describe('a backup shared from another phone', () => {
 
   test('shows what it holds before anything is written', async () => {
     await pickFile(backupText);
-    expect(screen.getByText('1 job · 1 edge · 0 prices')).toBeOnTheScreen();
+    expect(screen.getByText('1 job · 1 edge')).toBeOnTheScreen();
     expect(services.storage.writtenKeys).toEqual([]);
   });
 

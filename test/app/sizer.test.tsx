@@ -17,6 +17,7 @@ import {
   pressButton,
   selectInSheet,
   swipeEdge,
+  TAB_ROLE,
   typeText,
 } from '../userActions';
 
@@ -85,6 +86,13 @@ describe('a blank form', () => {
     await typeText('Run length, feet', '42,');
     await restartApp(services);
     expect(getInput('Run length, feet')).toHaveDisplayValue('42,');
+  });
+
+  testOnAndroid('asks on Back after it was reopened by a restart', async () => {
+    await typeText('Run length, feet', '42');
+    await restartApp(services);
+    await pressAndroidBack();
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   test('stays as typed when the save fails', async () => {
@@ -178,7 +186,7 @@ describe('an open edge', () => {
     test('drops it when a tab switch is confirmed', async () => {
       await openTab('Order');
       await pressButton('Discard');
-      expect(getControl('tab', 'Order')).toBeSelected();
+      expect(getControl(TAB_ROLE, 'Order')).toBeSelected();
       await openTab('Sizer');
       expect(getInput('Run length, feet')).toHaveDisplayValue('30');
     });

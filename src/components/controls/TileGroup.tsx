@@ -27,9 +27,11 @@ interface SharedProps<T> {
 interface TileProps<T> extends SharedProps<T> {
   option: TileOption<T>;
   isChecked: boolean;
+  /** The least share of a row, which with large text makes even rows instead of a stray last tile. */
+  minWidthPct: number;
 }
 
-function TileBase<T>({ option, isChecked, onChange, Graphic }: TileProps<T>) {
+function TileBase<T>({ option, isChecked, minWidthPct, onChange, Graphic }: TileProps<T>) {
   const styles = useStyles();
   const { isCompact } = useLayout();
   const color = isChecked ? 'onAccent' : 'textPrimary';
@@ -43,6 +45,7 @@ function TileBase<T>({ option, isChecked, onChange, Graphic }: TileProps<T>) {
         styles.tile,
         Graphic && styles.graphicTile,
         isCompact && styles.compactTile,
+        minWidthPct > 0 && { minWidth: `${minWidthPct}%` },
         isChecked && styles.checkedTile,
       ]}
     >
@@ -76,13 +79,20 @@ export function TileGroup<T extends string | number>({
   Graphic,
 }: TileGroupProps<T>) {
   const styles = useStyles();
+  const { isCompact, isLargeText } = useLayout();
+  const minWidthPct = isLargeText && options.length > 3 ? 90 / Math.ceil(options.length / 2) : 0;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, isCompact && styles.compactGroup]}
+    >
       {options.map((option) => (
         <Tile
           key={option.value}
           option={option}
           isChecked={option.value === value}
+          minWidthPct={minWidthPct}
           onChange={onChange}
           Graphic={Graphic}
         />
@@ -93,6 +103,7 @@ export function TileGroup<T extends string | number>({
 
 const useStyles = createStylesHook((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  compactGroup: { gap: SPACING.xs },
   tile: {
     flexGrow: 1,
     flexBasis: 0,
@@ -106,7 +117,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: 2,
   },
   graphicTile: { justifyContent: 'flex-start' },
-  compactTile: { flexBasis: 'auto', paddingHorizontal: 2 },
+  compactTile: { flexBasis: 'auto', paddingHorizontal: 1 },
   checkedTile: { backgroundColor: colors.accent },
   label: { textAlign: 'center' },
   graphicLabel: { fontSize: 12, lineHeight: 15 },

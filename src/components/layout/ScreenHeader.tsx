@@ -63,8 +63,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    // A control in the subtitle has a target that reaches past the header.
-    zIndex: 1,
   },
   titles: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { Button } from '../controls/Button';
@@ -28,10 +29,17 @@ export function StackScreen({
   children,
 }: StackScreenProps) {
   const navigation = useAppNavigation();
+
+  // The keyboard would cover the toast of a failed save.
+  function runAction() {
+    Keyboard.dismiss();
+    action?.onPress();
+  }
+
   return (
     <Screen>
       <ScreenHeader title={title} subtitle={subtitle} onBack={() => navigation.goBack()}>
-        {action && <Button {...action} isPinned />}
+        {action && <Button {...action} isPinned onPress={runAction} />}
       </ScreenHeader>
       {pinnedContent}
       {isScrollable ? <ScreenScrollView>{children}</ScreenScrollView> : children}

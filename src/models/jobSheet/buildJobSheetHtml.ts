@@ -29,8 +29,8 @@ function renderTotals(sizedEdges: readonly SizedEdge[]): Markup {
   const totals = calculateTotals(sizedEdges);
   const figures = [
     ['Gutter', formatLength(totals.lengthFt)],
-    ['Edges', formatNumber(sizedEdges.length)],
-    ['Downspouts', formatNumber(totals.downspoutCount)],
+    [sizedEdges.length === 1 ? 'Edge' : 'Edges', formatNumber(sizedEdges.length)],
+    [totals.downspoutCount === 1 ? 'Downspout' : 'Downspouts', formatNumber(totals.downspoutCount)],
     ['Hangers', formatNumber(totals.hangerCount)],
   ];
   return html`<div class="totals">

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { edgeArbitrary, PROPERTY_OPTIONS, sizingMethodArbitrary } from '../../../test/arbitraries';
 import { createEdge, createJob } from '../../../test/factories';

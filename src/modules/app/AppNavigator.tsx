@@ -4,7 +4,6 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppStore } from '../../hooks/store/useAppStore';
@@ -30,29 +29,31 @@ import { ToastHost } from './ToastHost';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
-/** The app opens on Roofline, unless a half-typed form is waiting in the Sizer. */
-const SIZER_STATE = { routes: [{ name: 'Tabs', params: { screen: 'Sizer' } }] };
-
 export function AppNavigator() {
   const colors = useTheme();
   const { draft } = useAppStore();
   const { hideSplashScreen } = useServices();
   const isMotionReduced = useReducedMotion();
   const navigationRef = useNavigationContainerRef<StackParams>();
-  const [initialState] = useState(() =>
-    hasChanges(draft.state.getState()) ? SIZER_STATE : undefined,
-  );
+
   const theme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
 
+  // A half-typed form opens the Sizer. As an initial state, its Back handler would be registered
+  // before the container's, and so never run.
+  function handleReady() {
+    if (hasChanges(draft.state.getState())) navigationRef.navigate('Tabs', { screen: 'Sizer' });
+    hideSplashScreen();
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      initialState={initialState}
-      onReady={hideSplashScreen}
+
+      onReady={handleReady}
     >
       <SheetProvider>
         <Stack.Navigator
@@ -68,6 +69,7 @@ export function AppNavigator() {
           />
           <Stack.Screen name="HangingPlan" component={HangingPlanScreen} />
           <Stack.Screen name="Calculation" component={CalculationScreen} />
+          {/* Only the screen's edge swipes back, which leaves the rain slider its drag. */}
           <Stack.Screen
             name="SizingMethod"
             component={SizingMethodScreen}

@@ -3,7 +3,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import Layers from 'lucide-react-native/icons/layers';
 import Ruler from 'lucide-react-native/icons/ruler';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import { Touchable } from '../../components/controls/Touchable';
 import { Icon } from '../../components/Icon';
@@ -19,6 +19,9 @@ const TABS = [
   { name: 'Order', glyph: ClipboardList },
   { name: 'Profiles', glyph: Layers },
 ] as const;
+
+/** iOS has no trait for a tab, so there VoiceOver needs it to be a button. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -45,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             aria-label={name}
             onPress={() => openTab(name)}

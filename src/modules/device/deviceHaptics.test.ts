@@ -1,4 +1,4 @@
-import * as Haptics from 'expo-haptics';
+import { impactAsync, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
 
 import { deviceHaptics } from './deviceHaptics';
@@ -10,14 +10,16 @@ jest.mock('expo-haptics', () => ({
   performAndroidHapticsAsync: jest.fn(),
 }));
 
-const FUNCTION_NAMES = ['selectionAsync', 'impactAsync', 'performAndroidHapticsAsync'];
+const MOCKS = { selectionAsync, impactAsync, performAndroidHapticsAsync };
 
 function getCalls() {
-  return FUNCTION_NAMES.flatMap((name) => Haptics[name].mock.calls.map((args) => [name, ...args]));
+  return Object.entries(MOCKS).flatMap(([name, mock]) =>
+    mock.mock.calls.map((args) => [name, ...args]),
+  );
 }
 
 beforeEach(() =>
-  FUNCTION_NAMES.forEach((name) => Haptics[name].mockReset().mockResolvedValue(undefined)),
+  Object.values(MOCKS).forEach((mock) => mock.mockReset().mockResolvedValue(undefined)),
 );
 
 test.each([
@@ -37,7 +39,7 @@ test.each([
 test('a failure is caught', () => {
   const feedback = Promise.reject(new Error('Haptics are not supported.'));
   const catchSpy = jest.spyOn(feedback, 'catch');
-  FUNCTION_NAMES.forEach((name) => Haptics[name].mockReturnValue(feedback));
+  Object.values(MOCKS).forEach((mock) => mock.mockReturnValue(feedback));
   deviceHaptics.playTick();
   return expect(catchSpy.mock.results[0].value).resolves.toBeUndefined();
 });

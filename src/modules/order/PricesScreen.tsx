@@ -110,7 +110,7 @@ export function PricesScreen() {
   return (
     <StackScreen
       title="Prices"
-      subtitle={centsByKey ? 'Remembered for all your jobs' : 'To save, fix the marked price'}
+      subtitle={centsByKey ? 'Kept for all your jobs' : 'Fix the marked price'}
       action={{ label: 'Save', isDisabled: !centsByKey, onPress: savePrices }}
     >
       <PriceGroups

@@ -70,7 +70,8 @@ export function BackupScreen() {
     );
   }
   return (
-    <StackScreen title="Backup and restore">
+    // Keyed by step, so that each step starts at the top, where its message is.
+    <StackScreen key={state.step} title="Backup and restore">
       {state.step === 'refused' && (
         <Banner tone="danger" title="Nothing was restored" message={state.message} />
       )}

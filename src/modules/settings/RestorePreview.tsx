@@ -52,7 +52,7 @@ export function RestorePreview({
       sumBy(backup.jobs, ({ edges }) => edges.length),
       'edge',
     ),
-    formatCount(backup.unitPrices.length, 'price'),
+    ...(backup.unitPrices.length > 0 ? [formatCount(backup.unitPrices.length, 'price')] : []),
   ];
   const message =
     additions.length > 0

@@ -37,6 +37,7 @@ const RunFigures = memo(function RunFigures({
   return (
     <View style={styles.figures}>
       <BlueprintFigure
+        isWide
         measures={getCountMeasures(hangerCount)}
         caption={hangerSpacingIn ? `hangers at ${hangerSpacingIn} in` : 'hangers'}
       />

@@ -30,6 +30,8 @@ const LEVEL_COLORS: Record<FillLevel, ColorName> = {
   overflowing: 'dangerText',
 };
 
+const FULL_SIZE_MIN_WIDTH = 388;
+const INLINE_MIN_WIDTH = 372;
 const MAX_INLINE_FILL_LENGTH = '999%'.length;
 
 interface GaugeProps {
@@ -41,13 +43,14 @@ interface GaugeProps {
 
 const Gauge = memo(function Gauge({ title, size, shape, fillPct }: GaugeProps) {
   const styles = useStyles();
-  const { isCompact } = useLayout();
+  const { scaledWidth } = useLayout();
+  const isNarrow = scaledWidth < FULL_SIZE_MIN_WIDTH;
   const level = getFillLevel(fillPct);
   const color = LEVEL_COLORS[level];
   const [fillText, levelText] = [formatFill(fillPct), FILL_LEVEL_LABELS[level]];
   const maxScale = MAX_FONT_SCALE.pinned;
   // Without room for the word beside the fill, it takes the title's line, so the height never changes.
-  const isStacked = isCompact || fillText.length > MAX_INLINE_FILL_LENGTH;
+  const isStacked = scaledWidth < INLINE_MIN_WIDTH || fillText.length > MAX_INLINE_FILL_LENGTH;
 
   return (
     <View
@@ -60,7 +63,7 @@ const Gauge = memo(function Gauge({ title, size, shape, fillPct }: GaugeProps) {
         shape={shape}
         fillFraction={fillPct / FULL_FILL_PCT}
         waterColor={GAUGE_COLORS[level]}
-        scale={isCompact ? 0.6 : 0.84}
+        scale={isNarrow ? 0.6 : 0.84}
       />
       <View style={styles.readout}>
         {!isStacked && (
@@ -76,7 +79,7 @@ const Gauge = memo(function Gauge({ title, size, shape, fillPct }: GaugeProps) {
         <Text
           variant="bodyStrong"
           maxFontSizeMultiplier={maxScale}
-          style={[styles.size, isCompact && styles.compactSize]}
+          style={[styles.size, isStacked && styles.stackedSize]}
         >
           {size}
         </Text>
@@ -177,7 +180,7 @@ const useStyles = createStylesHook((colors) => ({
   readout: { flex: 1 },
   title: { fontSize: 12, lineHeight: 15 },
   size: { lineHeight: 20 },
-  compactSize: { fontSize: 14, lineHeight: 17 },
+  stackedSize: { fontSize: 14, lineHeight: 17 },
   fillRow: {
     flexDirection: 'row',
     alignItems: 'baseline',

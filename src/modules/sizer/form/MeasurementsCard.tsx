@@ -39,7 +39,7 @@ export function MeasurementsCard({ lengthInputRef }: { lengthInputRef: Ref<TextI
   const columnStyle = !isCompact && styles.column;
   return (
     <Card style={styles.card}>
-      <View style={[styles.fields, !isCompact && styles.sideBySide]}>
+      <View style={isCompact ? styles.stacked : styles.sideBySide}>
         <View style={columnStyle}>
           <RunLengthField inputRef={lengthInputRef} onNext={() => areaInputRef.current?.focus()} />
         </View>
@@ -55,7 +55,8 @@ export function MeasurementsCard({ lengthInputRef }: { lengthInputRef: Ref<TextI
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.md, gap: SPACING.sm },
-  fields: { gap: SPACING.md },
-  sideBySide: { flexDirection: 'row' },
+  // Leaves room for the target of "Work it out", which reaches above its label.
+  stacked: { gap: SPACING.xl },
+  sideBySide: { flexDirection: 'row', gap: SPACING.md },
   column: { flex: 1 },
 });

@@ -148,7 +148,7 @@ export function OutletsScreen() {
   return (
     <StackScreen
       title="Outlets"
-      subtitle="Drag them, or type distances"
+      subtitle="Drag or type them"
       action={{ label: 'Done', onPress: () => navigation.goBack() }}
       pinnedContent={<GaugeCard />}
     >
