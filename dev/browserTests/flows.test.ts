@@ -37,7 +37,7 @@ before(async () => {
   preview = await startPreview();
 });
 
-after(() => preview.stop());
+after(() => preview.stopPreview());
 
 afterEach(async () => {
   await app.page.close();

@@ -17,7 +17,7 @@ before(async () => {
   preview = await startPreview();
 });
 
-after(() => preview.stop());
+after(() => preview.stopPreview());
 
 async function openJobSheet(storedJob) {
   const { page } = await preview.openApp({ storedData: createStoredData([storedJob]) });

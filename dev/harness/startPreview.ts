@@ -78,12 +78,12 @@ export async function startPreview() {
     return { page, errors };
   }
 
-  async function stop(): Promise<void> {
+  async function stopPreview(): Promise<void> {
     await browser.close();
     server.close();
   }
 
-  return { browser, openApp, stop };
+  return { browser, openApp, stopPreview };
 }
 
 export type Preview = Awaited<ReturnType<typeof startPreview>>;

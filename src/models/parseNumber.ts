@@ -27,8 +27,8 @@ const PLAIN_NUMBER = /^(?=.*\d)(\d*)(?:(?:\.|,(?!\d{3}$))(\d*))?$/;
 function describeNumberError(text: string): string {
   if (/^[-−–]/.test(text)) return 'A negative number won’t work here.';
   if (/[/¼½¾⅛⅜⅝⅞]/.test(text)) return 'Write fractions as decimals, such as 6.5.';
-  const strayCharacter = /[^\d., ]/u.exec(text)?.[0];
-  if (strayCharacter) return `“${strayCharacter}” isn’t a digit. Enter just the number.`;
+  const invalidCharacter = /[^\d., ]/u.exec(text)?.[0];
+  if (invalidCharacter) return `“${invalidCharacter}” isn’t a digit. Enter just the number.`;
   if (!/\d/.test(text)) return 'Enter a number.';
   if (/\..*\./.test(text)) return 'That has more than one decimal point.';
   if (text.includes(',')) return 'A comma is out of place. Write it like 1,200.5.';

@@ -19,7 +19,7 @@ async function openInSizer(overrides) {
   await openEdge('Front');
 }
 
-test('a healthy edge says what rain it copes with', async () => {
+test('an edge within capacity says what rain it copes with', async () => {
   await openInSizer({ roofAreaSqFt: 240 });
   expect(screen.getByText('Copes with rain up to 5 in/hr')).toBeOnTheScreen();
 });

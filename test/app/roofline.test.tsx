@@ -121,7 +121,7 @@ describe('samples', () => {
 });
 
 describe.each(['Roofline', 'Order'])('corners on %s', (tab) => {
-  test('of different sizes are mended to the larger in one tap', async () => {
+  test('of different sizes are changed to the larger in one tap', async () => {
     await renderAppWithEdges([
       createEdge({ rightEnd: 'outsideCorner' }),
       createEdge({ name: 'Side', leftEnd: 'outsideCorner', gutterChoice: 'k6' }),

@@ -65,7 +65,7 @@ export function PitchDiagram({ diagram, placeholderMessage, isEased = true }: Pi
       aria-label={placeholderMessage ?? diagram.description}
       style={styles.diagram}
     >
-      <View style={isPlaceholder && styles.faint}>
+      <View style={isPlaceholder && styles.placeholder}>
         <Svg width={diagram.width} height={height}>
           <Path d={diagram.levelPath} stroke={DIAGRAM_COLORS.guide} strokeDasharray="3 4" />
           <AnimatedRun
@@ -110,7 +110,7 @@ export function PitchDiagram({ diagram, placeholderMessage, isEased = true }: Pi
 
 const styles = StyleSheet.create({
   diagram: { height },
-  faint: { opacity: 0.25 },
+  placeholder: { opacity: 0.25 },
   label: { position: 'absolute', top: labelBaseline - 17, lineHeight: 22 },
   dropLabel: { fontFamily: FONTS.display, fontSize: 19 },
   highPointLabel: { fontFamily: FONTS.semiBold, fontSize: 13, color: DIAGRAM_COLORS.highPoint },

@@ -27,11 +27,12 @@ export function useJobNotices(sizedEdges: readonly SizedEdge[]): JobNotice[] {
       onPress: () => runUndoableChange(store.removeSampleEdges, `Removed ${samples}`),
     },
   };
-  const cornerNotices = findCornerProblems(sizedEdges).map(({ message, mend }): JobNotice => {
-    if (!mend) return { tone: 'warning', message };
-    const size = GUTTER_LABELS[mend.gutter];
-    const changedMessage = `Changed ${formatCount(mend.edgeIds.length, 'edge')} to ${size}`;
-    const onPress = () => runUndoableChange(() => store.mendGutterSizes(mend), changedMessage);
+  const cornerNotices = findCornerProblems(sizedEdges).map(({ message, sizeFix }): JobNotice => {
+    if (!sizeFix) return { tone: 'warning', message };
+    const size = GUTTER_LABELS[sizeFix.gutter];
+    const changedMessage = `Changed ${formatCount(sizeFix.edgeIds.length, 'edge')} to ${size}`;
+    const onPress = () =>
+      runUndoableChange(() => store.applyGutterSizeFix(sizeFix), changedMessage);
     return { tone: 'warning', message, action: { label: `Make them all ${size}`, onPress } };
   });
 

@@ -47,11 +47,11 @@ export function locatePosition(
 
 /** Horizontal positions are to scale. */
 export function buildRunShape(profile: RunProfile, lengthFt: number, frame: RunFrame): RunShape {
-  const locate = (positionFt: number) => locatePosition(profile, lengthFt, frame, positionFt);
+  const locatePoint = (positionFt: number) => locatePosition(profile, lengthFt, frame, positionFt);
   const slopeEndsFt = new Set(profile.slopes.flatMap(({ highFt, lowFt }) => [highFt, lowFt]));
   return {
-    vertices: [...slopeEndsFt].map(locate).sort((first, second) => first.x - second.x),
-    outlets: profile.outletPositionsFt.map(locate),
-    highPoints: [...new Set(profile.slopes.map(({ highFt }) => highFt))].map(locate),
+    vertices: [...slopeEndsFt].map(locatePoint).sort((first, second) => first.x - second.x),
+    outlets: profile.outletPositionsFt.map(locatePoint),
+    highPoints: [...new Set(profile.slopes.map(({ highFt }) => highFt))].map(locatePoint),
   };
 }

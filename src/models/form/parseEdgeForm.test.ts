@@ -28,7 +28,7 @@ test('an empty field has no error, and is named as missing', () => {
   expect(parseWith({ area: ' ' })).toMatchObject({
     errors: { area: undefined },
     edge: undefined,
-    blockerMessage: 'To save, enter the roof area.',
+    validationMessage: 'To save, enter the roof area.',
   });
 });
 

@@ -38,7 +38,7 @@ export interface ParsedEdgeForm {
   /** Set when the whole form is valid. Its name may be empty. */
   edge?: EdgeInput;
   /** Says what to enter or correct while `edge` is undefined. */
-  blockerMessage?: string;
+  validationMessage?: string;
 }
 
 function parseOutlets(outlets: readonly LengthText[], lengthFt: number | undefined) {
@@ -57,7 +57,10 @@ function parseOutlets(outlets: readonly LengthText[], lengthFt: number | undefin
   };
 }
 
-function describeBlockers(errors: EdgeFormErrors, missingFields: string[]): string | undefined {
+function buildValidationMessage(
+  errors: EdgeFormErrors,
+  missingFields: string[],
+): string | undefined {
   const invalidFields = [
     errors.length && 'run length',
     errors.area && 'roof area',
@@ -89,8 +92,8 @@ export function parseEdgeForm(form: EdgeForm): ParsedEdgeForm {
     outlets: outlets.errors,
   };
   const missingFields = [...(length ? [] : ['run length']), ...(area ? [] : ['roof area'])];
-  const blockerMessage = describeBlockers(errors, missingFields);
-  const parsedForm = { errors, outletPositionsFt: outlets.positionsFt, blockerMessage };
+  const validationMessage = buildValidationMessage(errors, missingFields);
+  const parsedForm = { errors, outletPositionsFt: outlets.positionsFt, validationMessage };
   if (lengthFt === undefined) return parsedForm;
 
   const roofAreaSqFt = getParsedValue(area) ?? 0;
@@ -106,5 +109,5 @@ export function parseEdgeForm(form: EdgeForm): ParsedEdgeForm {
     ...(validPositionsFt.length > 0 && { outletPositionsFt: sortAscending(validPositionsFt) }),
     ...(hasSections && { roofSections: form.roofSections }),
   };
-  return { ...parsedForm, previewEdge, edge: blockerMessage ? undefined : previewEdge };
+  return { ...parsedForm, previewEdge, edge: validationMessage ? undefined : previewEdge };
 }

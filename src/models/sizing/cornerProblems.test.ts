@@ -19,12 +19,12 @@ test('an edge without corner ends may differ in size and finish', () => {
   );
 });
 
-test('a size mismatch is mended to the larger size', () => {
+test('a size mismatch is fixed with the larger size', () => {
   const [problem] = findProblems(
     { ...RIGHT_CORNER, id: 'smaller' },
     { ...LEFT_CORNER, gutterChoice: 'k6' },
   );
-  expect(problem.mend).toEqual({ gutter: 'k6', edgeIds: ['smaller'] });
+  expect(problem.sizeFix).toEqual({ gutter: 'k6', edgeIds: ['smaller'] });
 });
 
 test('a finish mismatch names the finishes', () => {

@@ -6,14 +6,14 @@ import type { Edge } from '../edge';
 import { formatList } from '../format';
 import type { SizedEdge } from './sizedEdges';
 
-export interface GutterMend {
+export interface GutterSizeFix {
   gutter: GutterSize;
   edgeIds: string[];
 }
 
 export interface CornerProblem {
   message: string;
-  mend?: GutterMend;
+  sizeFix?: GutterSizeFix;
 }
 
 const CORNER_NAMES = { insideCorner: 'inside', outsideCorner: 'outside' } as const;
@@ -37,7 +37,7 @@ function findSizeProblem(cornerEdges: readonly SizedEdge[]): CornerProblem | und
     .map(({ edge }) => edge.id);
   return {
     message: `Edges that meet at corners differ in size: ${sizes}.`,
-    mend: { gutter: largest, edgeIds },
+    sizeFix: { gutter: largest, edgeIds },
   };
 }
 

@@ -88,7 +88,7 @@ export function describeFix(fix: Fix, current: EdgeResult): string {
 
 const MAX_NAMED_EDGES = 3;
 
-function nameEdges(sizedEdges: readonly SizedEdge[]): string {
+function formatEdgeNames(sizedEdges: readonly SizedEdge[]): string {
   return sizedEdges.length > MAX_NAMED_EDGES
     ? formatCount(sizedEdges.length, 'edge')
     : formatList(sizedEdges.map(({ edge }) => edge.name));
@@ -101,8 +101,9 @@ export function describeEdgeWarnings(sizedEdges: readonly SizedEdge[]): string[]
   const warnings: string[] = [];
   if (overflowing.length > 0) {
     const verb = overflowing.length === 1 ? 'overflows' : 'overflow';
-    warnings.push(`${nameEdges(overflowing)} ${verb} as sized. Fix that before you order.`);
+    warnings.push(`${formatEdgeNames(overflowing)} ${verb} as sized. Fix that before you order.`);
   }
-  if (crowded.length > 0) warnings.push(`${nameEdges(crowded)}: ${WARNINGS.crowdedDownspouts}`);
+  if (crowded.length > 0)
+    warnings.push(`${formatEdgeNames(crowded)}: ${WARNINGS.crowdedDownspouts}`);
   return warnings;
 }

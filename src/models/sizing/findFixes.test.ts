@@ -15,7 +15,7 @@ function describeFixes(overrides, sizingMethod = 'capacityTable') {
   return findFixes(edge, sizingMethod).map((fix) => describeFix(fix, result));
 }
 
-test('a healthy edge needs no fix', () => {
+test('an edge within capacity needs no fix', () => {
   expect(describeFixes({})).toEqual([]);
 });
 

@@ -20,7 +20,7 @@ export interface JobContents {
 export interface AppData extends JobIndex, JobContents {
   settings: Settings;
   unitPrices: UnitPrice[];
-  /** True from the repair of a damaged value until the user has been told. */
+  /** True from the repair of a corrupt value until the user has been told. */
   hasRecoveryNotice: boolean;
 }
 

@@ -61,8 +61,8 @@ const MAX_BYTES_PER_CODE_UNIT = 3;
 /** Throws rather than write a file that `readBackupFile` would refuse. */
 export function formatBackup(backup: Backup): string {
   const text = JSON.stringify({ format: BACKUP_FORMAT, ...createEnvelope(backup) });
-  const isSurelySmall = text.length * MAX_BYTES_PER_CODE_UNIT <= MAX_BACKUP_BYTES;
-  if (!isSurelySmall && new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) {
+  const isUpperBoundWithinLimit = text.length * MAX_BYTES_PER_CODE_UNIT <= MAX_BACKUP_BYTES;
+  if (!isUpperBoundWithinLimit && new TextEncoder().encode(text).length > MAX_BACKUP_BYTES) {
     throw new UserFacingError(
       `Your data is too large for a ${MAX_BACKUP_MB} MB backup. Delete some jobs first.`,
     );

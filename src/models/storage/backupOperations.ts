@@ -13,6 +13,8 @@ import { parseJson } from './envelope';
 import {
   commitJobIndex,
   loadJobContents,
+  readJobContents,
+  readWithRepairs,
   runWithKeyCleanup,
   writeNewJobContents,
 } from './jobContents';
@@ -41,10 +43,14 @@ function getRestoreKey(backup: Backup, job: Job): string {
 
 export async function createBackupText(context: StoreContext): Promise<string> {
   const { settings, unitPrices, activeJobId, jobs: entries } = context.getData();
-  const jobs: BackupJob[] = [];
-  for (const entry of entries) {
-    jobs.push({ job: extractJob(entry), ...(await loadJobContents(context, entry.id)) });
-  }
+  const jobs = await readWithRepairs(context, (reader) =>
+    Promise.all(
+      entries.map(async (entry) => ({
+        job: extractJob(entry),
+        ...(await readJobContents(reader, entry.id)),
+      })),
+    ),
+  );
   return formatBackup({
     createdAt: context.getTimestamp(),
     settings,

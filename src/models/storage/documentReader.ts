@@ -13,10 +13,10 @@ export class ReadError extends UserFacingError {
 
 /**
  * Reads documents without writing anything, so that a failed read or a newer version leaves storage
- * untouched. `writeRepairs` then replaces each damaged value, after copying its raw text.
+ * untouched. `writeRepairs` then replaces each corrupt value, after copying its raw text.
  */
 export function createDocumentReader({ storage, createId }: StorageServices) {
-  const damagedTextByKey = new Map<string, string>();
+  const corruptTextByKey = new Map<string, string>();
   const repairsByKey = new Map<string, () => Promise<void>>();
 
   function scheduleRepair<T>(document: StorageDocument<T>, value: T): void {
@@ -31,8 +31,8 @@ export function createDocumentReader({ storage, createId }: StorageServices) {
     if (text === null) return undefined;
 
     const decoded = document.decode(openEnvelope(document.kind, parseJson(text)));
-    if (decoded.isDamaged) {
-      damagedTextByKey.set(document.key, text);
+    if (decoded.isCorrupt) {
+      corruptTextByKey.set(document.key, text);
       scheduleRepair(document, decoded.value);
     }
     return decoded;
@@ -42,13 +42,13 @@ export function createDocumentReader({ storage, createId }: StorageServices) {
     return (await readDocument(document))?.value ?? [];
   }
 
-  /** Resolves to whether any value was damaged. */
+  /** Resolves to whether any value was corrupt. */
   async function writeRepairs(): Promise<boolean> {
-    for (const [key, text] of damagedTextByKey) {
+    for (const [key, text] of corruptTextByKey) {
       await storage.set(`recovery:${key}:${createId()}`, text);
     }
     for (const writeRepair of repairsByKey.values()) await writeRepair();
-    return damagedTextByKey.size > 0;
+    return corruptTextByKey.size > 0;
   }
 
   return { readDocument, readList, scheduleRepair, writeRepairs };

@@ -15,7 +15,7 @@ import type { DocumentKind } from './migrations';
 export interface Decoded<T> {
   /** Everything in the stored data that is valid. */
   value: T;
-  isDamaged: boolean;
+  isCorrupt: boolean;
 }
 
 /** One storage key and the way to read its value. */
@@ -54,7 +54,7 @@ function decodeValue<T>(
   fallback: T,
 ): Decoded<T> {
   const parsed = v.safeParse(schema, data);
-  return { value: parsed.success ? parsed.output : fallback, isDamaged: !parsed.success };
+  return { value: parsed.success ? parsed.output : fallback, isCorrupt: !parsed.success };
 }
 
 /** Keeps each valid record, and the first of any that share an id. */
@@ -63,7 +63,7 @@ function decodeRecords<T>(
   data: unknown,
   getId: (record: T) => string,
 ): Decoded<T[]> {
-  if (!Array.isArray(data)) return { value: [], isDamaged: true };
+  if (!Array.isArray(data)) return { value: [], isCorrupt: true };
   const recordsById = new Map<string, T>();
   for (const item of data) {
     const parsed = v.safeParse(schema, item);
@@ -71,7 +71,7 @@ function decodeRecords<T>(
       recordsById.set(getId(parsed.output), parsed.output);
     }
   }
-  return { value: [...recordsById.values()], isDamaged: recordsById.size < data.length };
+  return { value: [...recordsById.values()], isCorrupt: recordsById.size < data.length };
 }
 
 function createListDocument<T>(
@@ -100,11 +100,11 @@ export const JOBS_DOCUMENT: StorageDocument<JobIndex> = {
   kind: 'jobs',
   decode(data) {
     const shape = decodeValue(jobIndexShapeSchema, data, { activeJobId: '', jobs: null }).value;
-    const { value: jobs, isDamaged } = decodeRecords(jobEntrySchema, shape.jobs, (job) => job.id);
+    const { value: jobs, isCorrupt } = decodeRecords(jobEntrySchema, shape.jobs, (job) => job.id);
     const hasActiveJob = jobs.some((job) => job.id === shape.activeJobId);
     return {
       value: { activeJobId: shape.activeJobId, jobs },
-      isDamaged: isDamaged || !hasActiveJob,
+      isCorrupt: isCorrupt || !hasActiveJob,
     };
   },
 };

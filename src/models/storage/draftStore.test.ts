@@ -90,6 +90,6 @@ test('an open edge without changes follows a change made elsewhere', async () =>
   const edge = createEdge();
   const { store } = await launchWithEdges([edge]);
   store.draft.openEdge(edge);
-  await store.mendGutterSizes({ gutter: 'k6', edgeIds: [edge.id] });
+  await store.applyGutterSizeFix({ gutter: 'k6', edgeIds: [edge.id] });
   expect(getForm(store).choices.gutterChoice).toBe('k6');
 });

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { MAX_EDGE_NAME_LENGTH } from '../../constants/limits';
 import { buildEdge, buildSampleEdges, edgeSchema, type Edge, type EdgeInput } from '../edge';
 import { appendNameSuffix } from '../names';
-import type { GutterMend } from '../sizing/cornerProblems';
+import type { GutterSizeFix } from '../sizing/cornerProblems';
 import { splitEdge } from '../sizing/splitEdge';
 import { UserFacingError } from '../UserFacingError';
 import {
@@ -114,7 +114,7 @@ export function removeSampleEdges(context: StoreContext) {
   return commitEdges(context, edges);
 }
 
-export function mendGutterSizes(context: StoreContext, { gutter, edgeIds }: GutterMend) {
+export function applyGutterSizeFix(context: StoreContext, { gutter, edgeIds }: GutterSizeFix) {
   const edges = context
     .getData()
     .edges.map((edge) => (edgeIds.includes(edge.id) ? { ...edge, gutterChoice: gutter } : edge));

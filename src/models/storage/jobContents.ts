@@ -22,12 +22,19 @@ export async function readJobContents(reader: DocumentReader, jobId: string): Pr
   return { edges, ticks, customLines };
 }
 
-/** Reads the contents of any job from storage, and repairs what is damaged. */
-export async function loadJobContents(context: StoreContext, jobId: string): Promise<JobContents> {
+/** Runs `read` against storage, then repairs whatever it found corrupt. */
+export async function readWithRepairs<T>(
+  context: StoreContext,
+  read: (reader: DocumentReader) => Promise<T>,
+): Promise<T> {
   const reader = createDocumentReader(context);
-  const contents = await readJobContents(reader, jobId);
+  const value = await read(reader);
   if (await reader.writeRepairs()) context.commit({ hasRecoveryNotice: true });
-  return contents;
+  return value;
+}
+
+export function loadJobContents(context: StoreContext, jobId: string): Promise<JobContents> {
+  return readWithRepairs(context, (reader) => readJobContents(reader, jobId));
 }
 
 /**

@@ -83,42 +83,42 @@ test.each(['settings', 'jobs', 'edgeDraft', 'unitPrices', 'edges:job-1', 'custom
 );
 
 describe('a list with an invalid record', () => {
-  const damagedText = formatStoredValue([
+  const corruptText = formatStoredValue([
     createEdge({ name: 'Valid' }),
     createEdge({ lengthFt: -1 }),
     null,
   ]);
 
   test('keeps its valid records', async () => {
-    expect(getEdgeNames(await launchStore(createStorage({ 'edges:job-1': damagedText })))).toEqual([
+    expect(getEdgeNames(await launchStore(createStorage({ 'edges:job-1': corruptText })))).toEqual([
       'Valid',
     ]);
   });
 
   test('has its raw text copied to a recovery key', async () => {
-    const storage = createStorage({ 'edges:job-1': damagedText });
+    const storage = createStorage({ 'edges:job-1': corruptText });
     await launchStore(storage);
-    expect(getRecoveredTexts(storage)).toEqual([damagedText]);
+    expect(getRecoveredTexts(storage)).toEqual([corruptText]);
   });
 
   test('is not overwritten when that copy fails', async () => {
-    const storage = createStorage({ 'edges:job-1': damagedText });
+    const storage = createStorage({ 'edges:job-1': corruptText });
     storage.failNextWrite();
     await expect(launchStore(storage)).rejects.toThrow('write failure');
-    expect(storage.entries.get('edges:job-1')).toBe(damagedText);
+    expect(storage.entries.get('edges:job-1')).toBe(corruptText);
   });
 
   test('is reported once', async () => {
-    const storage = createStorage({ 'edges:job-1': damagedText });
+    const storage = createStorage({ 'edges:job-1': corruptText });
     expect((await launchStore(storage)).data.getState().hasRecoveryNotice).toBe(true);
     expect((await launchStore(storage)).data.getState().hasRecoveryNotice).toBe(false);
   });
 
   test('in another job is repaired when that job is opened', async () => {
-    const storage = createStorage({ 'edges:job-2': damagedText });
+    const storage = createStorage({ 'edges:job-2': corruptText });
     const store = await launchStore(storage);
     await store.switchJob('job-2');
-    expect([getEdgeNames(store), getRecoveredTexts(storage)]).toEqual([['Valid'], [damagedText]]);
+    expect([getEdgeNames(store), getRecoveredTexts(storage)]).toEqual([['Valid'], [corruptText]]);
   });
 });
 

@@ -90,11 +90,11 @@ export async function loadAppData(services: StorageServices): Promise<LoadedData
     reader.readList(UNIT_PRICES_DOCUMENT),
   ]);
   const { jobIndex, recoveredCount } =
-    storedIndex && !storedIndex.isDamaged
+    storedIndex && !storedIndex.isCorrupt
       ? { jobIndex: storedIndex.value, recoveredCount: 0 }
       : await rebuildJobIndex(services, reader, storedIndex?.value);
   const contents = await readJobContents(reader, jobIndex.activeJobId);
-  const hasDamage = await reader.writeRepairs();
+  const hasCorruption = await reader.writeRepairs();
 
   const { defaultRainInHr, defaultSnowIce } = storedSettings ?? DEFAULT_SETTINGS;
   const settings = { defaultRainInHr, defaultSnowIce };
@@ -103,7 +103,7 @@ export async function loadAppData(services: StorageServices): Promise<LoadedData
     await writeDocument(services.storage, SETTINGS_DOCUMENT, { ...settings, sampleLoaded: true });
   }
 
-  const hasRecoveryNotice = hasDamage || recoveredCount > 0;
+  const hasRecoveryNotice = hasCorruption || recoveredCount > 0;
   const draft = storedDraft?.value?.jobId === jobIndex.activeJobId ? storedDraft.value : null;
   return { data: { ...jobIndex, ...contents, settings, unitPrices, hasRecoveryNotice }, draft };
 }

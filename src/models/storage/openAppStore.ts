@@ -54,7 +54,7 @@ export async function openAppStore(services: StorageServices, listeners: StoreLi
     setAllEdgesIncluded: bindOperation(edgeOperations.setAllEdgesIncluded),
     addSampleEdges: bindOperation(edgeOperations.addSampleEdges),
     removeSampleEdges: bindOperation(edgeOperations.removeSampleEdges),
-    mendGutterSizes: bindOperation(edgeOperations.mendGutterSizes),
+    applyGutterSizeFix: bindOperation(edgeOperations.applyGutterSizeFix),
     undoChange: bindOperation(undoChange),
     saveJob: bindOperation(jobOperations.saveJob),
     switchJob: bindOperation(jobOperations.switchJob),

@@ -13,11 +13,11 @@ function createPausableStore(store: AppStore, isVisible: () => boolean) {
     return {
       ...source,
       subscribe(listener) {
-        const notify = () => listener(source.getState(), source.getState());
-        const unsubscribe = source.subscribe(() => isVisible() && notify());
-        notifiers.add(notify);
+        const notifyListener = () => listener(source.getState(), source.getState());
+        const unsubscribe = source.subscribe(() => isVisible() && notifyListener());
+        notifiers.add(notifyListener);
         return () => {
-          notifiers.delete(notify);
+          notifiers.delete(notifyListener);
           unsubscribe();
         };
       },
@@ -30,7 +30,7 @@ function createPausableStore(store: AppStore, isVisible: () => boolean) {
       data: wrapState(store.data),
       draft: { ...store.draft, state: wrapState(store.draft.state) },
     },
-    notifyAll: () => notifiers.forEach((notify) => notify()),
+    notifyAll: () => notifiers.forEach((notifyListener) => notifyListener()),
   };
 }
 

@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { Banner } from '../../components/feedback/Banner';
 import { ActionSheet } from '../../components/layout/ActionSheet';
@@ -40,6 +40,11 @@ export function EdgeList() {
   const [menuEdge, setMenuEdge] = useState<Edge | null>(null);
   const listRef = useRef<ListRef<SizedEdge>>(null);
   useScrollToTop(listRef);
+
+  const jobId = useAppData((data) => data.activeJobId);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [jobId]);
 
   return (
     <>

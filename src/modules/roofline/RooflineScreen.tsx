@@ -65,7 +65,6 @@ function EmptyRoofline() {
 export function RooflineScreen({ onOpenSettings }: { onOpenSettings(): void }) {
   const { isCompact } = useLayout();
   const { addEdge } = useEdgeEditor();
-  const jobId = useAppData((data) => data.activeJobId);
   const hasEdges = useAppData((data) => data.edges.length > 0);
   return (
     <Screen>
@@ -78,7 +77,7 @@ export function RooflineScreen({ onOpenSettings }: { onOpenSettings(): void }) {
         )}
         <IconButton icon={Settings} label="Settings" variant="outlined" onPress={onOpenSettings} />
       </ScreenHeader>
-      {hasEdges ? <EdgeList key={jobId} /> : <EmptyRoofline />}
+      {hasEdges ? <EdgeList /> : <EmptyRoofline />}
     </Screen>
   );
 }

@@ -119,7 +119,7 @@ export function SwipeableRow({
           isSwipingRef.current = true;
         }}
         onSwipeableWillOpen={handleSwipe}
-        childrenContainerStyle={styles.backing}
+        childrenContainerStyle={styles.rowBackground}
       >
         <Touchable
           {...touchableProps}
@@ -135,7 +135,7 @@ export function SwipeableRow({
 
 const useStyles = createStylesHook((colors) => ({
   pressed: { backgroundColor: colors.surfaceMuted },
-  backing: { backgroundColor: colors.surface },
+  rowBackground: { backgroundColor: colors.surface },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   copy: { backgroundColor: colors.accent },
   delete: { backgroundColor: colors.dangerText },

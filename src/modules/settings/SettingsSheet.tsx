@@ -60,7 +60,7 @@ export function SettingsSheet({ onClose }: { onClose(): void }) {
   const requestConfirmation = useConfirm();
   const loadSampleHouse = useLoadSampleHouse();
 
-  function closeThen(action: () => void) {
+  function closeSheetAndRun(action: () => void) {
     onClose();
     action();
   }
@@ -82,13 +82,13 @@ export function SettingsSheet({ onClose }: { onClose(): void }) {
             icon={Droplets}
             label="Sizing method"
             value={SIZING_METHOD_LABELS[sizingMethod]}
-            onPress={() => closeThen(() => navigation.navigate('SizingMethod'))}
+            onPress={() => closeSheetAndRun(() => navigation.navigate('SizingMethod'))}
           />
           <LinkRow
             icon={House}
             kind="action"
             label="Load sample house"
-            onPress={() => closeThen(loadSampleHouse)}
+            onPress={() => closeSheetAndRun(loadSampleHouse)}
           />
         </Card>
       </Section>
@@ -97,7 +97,7 @@ export function SettingsSheet({ onClose }: { onClose(): void }) {
           <LinkRow
             icon={Archive}
             label="Backup and restore"
-            onPress={() => closeThen(() => navigation.navigate('Backup'))}
+            onPress={() => closeSheetAndRun(() => navigation.navigate('Backup'))}
           />
           <LinkRow
             icon={Trash}

@@ -133,7 +133,7 @@ function EmptyGauges({ message }: { message: string | undefined }) {
 export function GaugeCard() {
   const styles = useStyles();
   const { isLargeText } = useLayout();
-  const { edge, result, blockerMessage } = useDeferredEvaluation((evaluation) => evaluation);
+  const { edge, result, validationMessage } = useDeferredEvaluation((evaluation) => evaluation);
   return (
     <View style={[styles.card, isLargeText && styles.largeTextCard]}>
       {edge && result ? (
@@ -153,7 +153,7 @@ export function GaugeCard() {
           />
         </>
       ) : (
-        <EmptyGauges message={blockerMessage} />
+        <EmptyGauges message={validationMessage} />
       )}
     </View>
   );

@@ -13,7 +13,7 @@ import { useDeferredEvaluation } from './useSizerForm';
 const SEPARATOR = '\n';
 const ADVICE: readonly string[] = Object.values(NOTES);
 
-/** The advice for the edge. Warnings are in the verdict instead. */
+/** The advice for the edge. Warnings are in the capacity status instead. */
 export function NotesSection() {
   // Joined, so that the section renders only when the set of notes changes.
   const resultNotes = useDeferredEvaluation(({ result }) => result?.notes.join(SEPARATOR));

@@ -22,9 +22,9 @@ import { GaugeCard } from './GaugeCard';
 import { LinksCard } from './LinksCard';
 import { NotesSection } from './NotesSection';
 import { SizerHeader } from './SizerHeader';
-import { VerdictSection } from './VerdictSection';
+import { CapacityStatusSection } from './CapacityStatusSection';
 
-/** Keeps the controls in view still when the verdict above them changes its height. */
+/** Keeps the controls in view still when the capacity status above them changes its height. */
 const KEEP_SCROLL_POSITION = { minIndexForVisible: 0 };
 
 export function SizerScreen({ navigation, route }: BottomTabScreenProps<TabParams, 'Sizer'>) {
@@ -34,8 +34,8 @@ export function SizerScreen({ navigation, route }: BottomTabScreenProps<TabParam
   const edgeId = useDraft((state) => state.edgeId);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const lengthInputRef = useRef<TextInput>(null);
-  // The verdict waits while the slider is held, so that the slider never moves under the finger.
-  const [heldForm, setHeldForm] = useState<EdgeForm | null>(null);
+  // The capacity status waits while the slider is held, so that the slider never moves under the finger.
+  const [frozenForm, setFrozenForm] = useState<EdgeForm | null>(null);
   const shouldFocusLength = isFocused && route.params?.shouldFocusLength === true;
 
   useAndroidBack(() => runAfterDiscard(() => navigation.navigate('Roofline')), isFocused);
@@ -61,10 +61,10 @@ export function SizerScreen({ navigation, route }: BottomTabScreenProps<TabParam
       <ScreenScrollView ref={scrollViewRef} maintainVisibleContentPosition={KEEP_SCROLL_POSITION}>
         <DiagramCard />
         <MeasurementsCard lengthInputRef={lengthInputRef} />
-        <VerdictSection heldForm={heldForm} />
+        <CapacityStatusSection frozenForm={frozenForm} />
         <RainSection
           onSlidingChange={(isSliding) =>
-            setHeldForm(isSliding ? draft.state.getState().form : null)
+            setFrozenForm(isSliding ? draft.state.getState().form : null)
           }
         />
         <GutterSection />

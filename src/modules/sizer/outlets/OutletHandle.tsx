@@ -12,7 +12,7 @@ import { DIAGRAM_METRICS } from '../../../models/diagram/buildDiagram';
 import { formatLength } from '../../../models/format';
 import { useOutletActions } from './useOutletActions';
 
-const KNOB_SIZE = 28;
+const THUMB_SIZE = 28;
 const ACCESSIBILITY_STEP_FT = 1;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -23,7 +23,7 @@ interface OutletHandleProps {
   pixelsPerFoot: number;
 }
 
-/** The numbered knob that drags one outlet along the diagram. */
+/** The numbered thumb that drags one outlet along the diagram. */
 export const OutletHandle = memo(function OutletHandle({
   index,
   positionFt,
@@ -67,7 +67,7 @@ export const OutletHandle = memo(function OutletHandle({
         onAccessibilityAction={handleAccessibilityAction}
         style={[styles.target, { transform: [{ translateX: positionFt * pixelsPerFoot }] }]}
       >
-        <View style={styles.knob}>
+        <View style={styles.thumb}>
           <Text variant="bodyStrong" color="diagramBackground" allowFontScaling={false}>
             {index + 1}
           </Text>
@@ -88,9 +88,9 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  knob: {
-    width: KNOB_SIZE,
-    height: KNOB_SIZE,
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
     borderRadius: RADIUS.pill,
     borderWidth: 3,
     borderColor: DIAGRAM_COLORS.gutter,

@@ -15,22 +15,22 @@ import { describeRainLimit } from '../../models/sizing/describeSizing';
 import { isOverflowing } from '../../models/sizing/fill';
 import { OverflowCard } from './OverflowCard';
 
-const Verdict = memo(function Verdict({ form }: { form: EdgeForm }) {
+const CapacityStatus = memo(function CapacityStatus({ form }: { form: EdgeForm }) {
   const sizingMethod = useSizingMethod();
   const { edge, result } = evaluateEdgeForm(form, sizingMethod);
   if (!edge || !result) return null;
 
   const needsFix = isOverflowing(result) || result.hasNoFittingGutter;
   return (
-    <View style={styles.verdict}>
+    <View style={styles.status}>
       {result.hasCrowdedDownspouts && (
         <Banner tone="warning" message={WARNINGS.crowdedDownspouts} />
       )}
       {needsFix && <OverflowCard edge={edge} result={result} sizingMethod={sizingMethod} />}
       {!needsFix && !result.hasCrowdedDownspouts && (
-        <View style={styles.healthyLine}>
+        <View style={styles.rainLimitRow}>
           <Icon glyph={CircleCheck} color="successText" />
-          <Text variant="bodyStrong" style={styles.healthyText}>
+          <Text variant="bodyStrong" style={styles.rainLimitText}>
             {describeRainLimit(edge.rainInHr, result)}
           </Text>
         </View>
@@ -40,13 +40,18 @@ const Verdict = memo(function Verdict({ form }: { form: EdgeForm }) {
 });
 
 /** Says what rain the edge copes with, or why it overflows. */
-export function VerdictSection({ heldForm }: { heldForm: EdgeForm | null }) {
-  const form = useDeferredValue(useDraft((draft) => heldForm ?? draft.form));
-  return <Verdict form={form} />;
+export function CapacityStatusSection({ frozenForm }: { frozenForm: EdgeForm | null }) {
+  const form = useDeferredValue(useDraft((draft) => frozenForm ?? draft.form));
+  return <CapacityStatus form={form} />;
 }
 
 const styles = StyleSheet.create({
-  verdict: { gap: SPACING.md },
-  healthyLine: { padding: SPACING.xs, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  healthyText: { flex: 1 },
+  status: { gap: SPACING.md },
+  rainLimitRow: {
+    padding: SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  rainLimitText: { flex: 1 },
 });

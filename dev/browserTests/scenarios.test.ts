@@ -3,8 +3,8 @@ import { availableParallelism } from 'node:os';
 import { after, before, describe, test } from 'node:test';
 
 import { PHONES, startPreview } from '../harness/startPreview';
-import { ALL_SCENES } from '../screenshots/allScenes';
-import { openScene } from '../screenshots/scene';
+import { ALL_SCENARIOS } from '../screenshots/allScenarios';
+import { openScenario } from '../screenshots/scenario';
 import { findAxeViolations, findOverflowingText, findSmallTargets } from './auditPage';
 
 const SETUPS = [
@@ -18,13 +18,16 @@ before(async () => {
   preview = await startPreview();
 });
 
-after(() => preview.stop());
+after(() => preview.stopPreview());
 
 for (const [setupName, options] of SETUPS) {
   describe(setupName, { concurrency: availableParallelism() }, () => {
-    for (const scene of ALL_SCENES) {
-      test(`${scene.name} passes the audit`, async () => {
-        const { page, errors } = await openScene(preview, scene, options);
+    for (const scenario of ALL_SCENARIOS) {
+      test(`${scenario.name} passes the audit`, async () => {
+        const { page, errors } = await openScenario(preview, scenario, {
+          ...options,
+          isMotionReduced: true,
+        });
         const findings = {
           axe: await findAxeViolations(page),
           smallTargets: await findSmallTargets(page),

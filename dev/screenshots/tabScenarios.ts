@@ -13,7 +13,7 @@ import {
   waitForText,
 } from '../harness/actions';
 import { createHouseEdges, createProblemEdges, createVariedEdges } from '../harness/dataSets';
-import type { Scene } from './scene';
+import type { Scenario } from './scenario';
 
 const EMPTY = createStoredData([{}]);
 const PROBLEMS = createStoredData([
@@ -60,7 +60,7 @@ async function openOrderLink(page: Page, name: string) {
   await pressButton(page, name);
 }
 
-export const TAB_SCENES: Scene[] = [
+export const TAB_SCENARIOS: Scenario[] = [
   { name: 'roofline-first-launch' },
   { name: 'roofline', storedData: HOUSE },
   { name: 'roofline-empty', storedData: EMPTY },

@@ -12,7 +12,7 @@ import {
   waitForText,
 } from '../harness/actions';
 import { createVariedJobs } from '../harness/dataSets';
-import type { Scene } from './scene';
+import type { Scenario } from './scenario';
 
 const JOBS = createStoredData(createVariedJobs(5, 4));
 
@@ -39,7 +39,7 @@ async function previewRestore(page: Page) {
   );
 }
 
-export const DATA_SCENES: Scene[] = [
+export const DATA_SCENARIOS: Scenario[] = [
   { name: 'settings', prepare: openSettings },
   { name: 'settings-end', prepare: (page) => openSettings(page).then(() => scrollToEnd(page)) },
   {

@@ -15,18 +15,18 @@ import {
   setControls,
 } from '../harness/actions';
 import { createHouseEdges, LONG_NAME } from '../harness/dataSets';
-import type { Scene } from './scene';
+import type { Scenario } from './scenario';
 
 const ONE_DOWNSPOUT = { pitchBand: 'low', downspoutCountChoice: 1 } as const;
 const FRONT = { lengthFt: 42, roofAreaSqFt: 650 };
 
-/** A scene that opens one saved edge in the Sizer and continues with `prepare`. */
-function createEdgeScene(
+/** A scenario that opens one saved edge in the Sizer and continues with `prepare`. */
+function createEdgeScenario(
   name: string,
   overrides: Partial<Edge>,
-  prepare?: Scene['prepare'],
+  prepare?: Scenario['prepare'],
   job?: Partial<Job>,
-): Scene {
+): Scenario {
   const edge = createEdge(overrides);
   return {
     name,
@@ -47,27 +47,29 @@ async function searchCity(page: Page, query: string) {
   await fillInput(page, 'City or state', query);
 }
 
-export const SIZER_SCENES: Scene[] = [
+export const SIZER_SCENARIOS: Scenario[] = [
   { name: 'sizer-blank', prepare: (page) => openTab(page, 'Sizer') },
   { name: 'sizer-length-only', prepare: (page) => enterEdge(page, '50', '') },
   { name: 'sizer-invalid', prepare: (page) => enterEdge(page, '0', '12m') },
-  createEdgeScene('sizer', FRONT),
-  createEdgeScene('sizer-rain', { ...FRONT, finish: 'copper' }, (page) =>
+  createEdgeScenario('sizer', FRONT),
+  createEdgeScenario('sizer-rain', { ...FRONT, finish: 'copper' }, (page) =>
     scrollToHeading(page, 'Rain'),
   ),
-  createEdgeScene('sizer-gutter', ONE_DOWNSPOUT, (page) => scrollToHeading(page, 'Gutter')),
-  createEdgeScene('sizer-notes', { finish: 'copper', roofCover: 'cedar' }, scrollToEnd),
-  createEdgeScene('sizer-overflow', ONE_DOWNSPOUT, (page) => scrollToHeading(page, /^Overflows/)),
-  createEdgeScene(
+  createEdgeScenario('sizer-gutter', ONE_DOWNSPOUT, (page) => scrollToHeading(page, 'Gutter')),
+  createEdgeScenario('sizer-notes', { finish: 'copper', roofCover: 'cedar' }, scrollToEnd),
+  createEdgeScenario('sizer-overflow', ONE_DOWNSPOUT, (page) =>
+    scrollToHeading(page, /^Overflows/),
+  ),
+  createEdgeScenario(
     'sizer-no-fitting-gutter',
     { lengthFt: 60, roofAreaSqFt: 1200, rainInHr: 8 },
     (page) => scrollToHeading(page, /^Overflows/),
   ),
-  createEdgeScene('sizer-no-fix', { lengthFt: 6, roofAreaSqFt: 4000 }, (page) =>
+  createEdgeScenario('sizer-no-fix', { lengthFt: 6, roofAreaSqFt: 4000 }, (page) =>
     scrollToTop(page.getByRole('heading', { name: /^Overflows/ })),
   ),
-  createEdgeScene('sizer-shortest', { lengthFt: 1, roofAreaSqFt: 10 }),
-  createEdgeScene('sizer-longest', {
+  createEdgeScenario('sizer-shortest', { lengthFt: 1, roofAreaSqFt: 10 }),
+  createEdgeScenario('sizer-longest', {
     name: LONG_NAME,
     lengthFt: 200,
     roofAreaSqFt: 10_000,
@@ -77,27 +79,27 @@ export const SIZER_SCENES: Scene[] = [
     downspoutChoice: 'round3',
     eaveHeightFt: 24.5,
   }),
-  createEdgeScene('sizer-corner-ends', {
+  createEdgeScenario('sizer-corner-ends', {
     lengthFt: 36.5,
     leftEnd: 'outsideCorner',
     rightEnd: 'insideCorner',
     gutterChoice: 'autoHalfRound',
   }),
-  createEdgeScene('sizer-size-sheet', FRONT, (page) => pressButton(page, /^Gutter size/)),
-  createEdgeScene('sizer-end-sheet', FRONT, (page) => pressButton(page, /^Left end/)),
-  createEdgeScene('sizer-discard', FRONT, async (page) => {
+  createEdgeScenario('sizer-size-sheet', FRONT, (page) => pressButton(page, /^Gutter size/)),
+  createEdgeScenario('sizer-end-sheet', FRONT, (page) => pressButton(page, /^Left end/)),
+  createEdgeScenario('sizer-discard', FRONT, async (page) => {
     await chooseOption(page, 'Rear');
     await openTab(page, 'Order');
   }),
-  createEdgeScene('sizer-failed-save', FRONT, async (page) => {
+  createEdgeScenario('sizer-failed-save', FRONT, async (page) => {
     await setControls(page, { isWriteFailing: true });
     await pressButton(page, 'Save');
   }),
-  createEdgeScene('city-search', FRONT, (page) => searchCity(page, 'port')),
-  createEdgeScene('city-search-neighbors', FRONT, (page) => searchCity(page, 'Vermont')),
-  createEdgeScene('city-search-no-match', FRONT, (page) => searchCity(page, 'Toronto')),
-  createEdgeScene('roof-area-empty', FRONT, (page) => pressButton(page, 'Work it out')),
-  createEdgeScene(
+  createEdgeScenario('city-search', FRONT, (page) => searchCity(page, 'port')),
+  createEdgeScenario('city-search-neighbors', FRONT, (page) => searchCity(page, 'Vermont')),
+  createEdgeScenario('city-search-no-match', FRONT, (page) => searchCity(page, 'Toronto')),
+  createEdgeScenario('roof-area-empty', FRONT, (page) => pressButton(page, 'Work it out')),
+  createEdgeScenario(
     'roof-area',
     {
       roofAreaSqFt: 1150,
@@ -108,17 +110,17 @@ export const SIZER_SCENES: Scene[] = [
     },
     (page) => pressButton(page, 'Work it out'),
   ),
-  createEdgeScene('roof-area-invalid', FRONT, async (page) => {
+  createEdgeScenario('roof-area-invalid', FRONT, async (page) => {
     await pressButton(page, 'Work it out');
     await pressButton(page, /^Triangle,/);
     await fillInput(page, 'Section 1 depth, feet', '4o');
   }),
-  createEdgeScene(
+  createEdgeScenario(
     'outlets',
     { lengthFt: 28, roofAreaSqFt: 400, gutterChoice: 'hr5', outletPositionsFt: [0, 28] },
     (page) => pressButton(page, /^Outlets/),
   ),
-  createEdgeScene(
+  createEdgeScenario(
     'outlets-uneven',
     { lengthFt: 90, outletPositionsFt: [8, 20, 70] },
     async (page) => {
@@ -128,8 +130,8 @@ export const SIZER_SCENES: Scene[] = [
     },
     { sizingMethod: 'flowBased' },
   ),
-  createEdgeScene('hanging-plan', FRONT, (page) => pressButton(page, 'Hanging plan')),
-  createEdgeScene(
+  createEdgeScenario('hanging-plan', FRONT, (page) => pressButton(page, 'Hanging plan')),
+  createEdgeScenario(
     'hanging-plan-hangers',
     { lengthFt: 131.5, rightEnd: 'outsideCorner' },
     async (page) => {
@@ -137,15 +139,15 @@ export const SIZER_SCENES: Scene[] = [
       await scrollToEnd(page);
     },
   ),
-  createEdgeScene('calculation', FRONT, (page) => pressButton(page, 'How this was worked out')),
-  createEdgeScene(
+  createEdgeScenario('calculation', FRONT, (page) => pressButton(page, 'How this was worked out')),
+  createEdgeScenario(
     'calculation-flow',
     { ...FRONT, rainInHr: 7 },
     (page) => pressButton(page, 'How this was worked out'),
     { sizingMethod: 'flowBased' },
   ),
-  createEdgeScene('sizing-method', FRONT, (page) => pressButton(page, /^Sizing method/)),
-  createEdgeScene('sizing-method-switch', FRONT, async (page) => {
+  createEdgeScenario('sizing-method', FRONT, (page) => pressButton(page, /^Sizing method/)),
+  createEdgeScenario('sizing-method-switch', FRONT, async (page) => {
     await pressButton(page, /^Sizing method/);
     await chooseOption(page, 'Flow-based');
     await chooseOption(page, /^Wet/);
