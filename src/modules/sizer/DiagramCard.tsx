@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   figures: {
     paddingLeft: DIAGRAM_METRICS.margin,
     paddingRight: SPACING.sm,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: DIAGRAM_COLORS.divider,

@@ -163,7 +163,7 @@ const useStyles = createStylesHook((colors) => ({
   card: {
     minHeight: 76,
     marginHorizontal: SPACING.lg,
-    marginBottom: SPACING.md,
+    marginBottom: SPACING.sm,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
