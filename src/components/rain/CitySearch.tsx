@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { RAINFALL_SOURCE_NOTE } from '../../constants/rainfall';
 import { SPACING } from '../../constants/theme';
-import { formatNumber, formatRain } from '../../models/format';
+import { formatNumber } from '../../models/format';
 import { searchCities, type City } from '../../models/searchCities';
 import { SearchBox } from '../controls/SearchBox';
 import { TileGroup, type TileOption } from '../controls/TileGroup';
@@ -39,11 +39,7 @@ interface CityRowProps {
 
 const CityRow = memo(function CityRow({ city, rainInHr, onSelect }: CityRowProps) {
   return (
-    <Touchable
-      aria-label={`${city.name}, ${city.state}, ${city.source}, ${formatRain(rainInHr)}`}
-      onPress={() => onSelect(rainInHr)}
-      style={rowStyles.row}
-    >
+    <Touchable onPress={() => onSelect(rainInHr)} style={rowStyles.row}>
       <RowLabel label={city.name} detail={`${city.state} · ${city.source}`} isStrong />
       <Figure measures={[{ value: formatNumber(rainInHr), unit: 'in/hr' }]} />
     </Touchable>

@@ -49,12 +49,7 @@ export function AppNavigator() {
   }
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={theme}
-
-      onReady={handleReady}
-    >
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={handleReady}>
       <SheetProvider>
         <Stack.Navigator
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}

@@ -68,6 +68,7 @@ export function SwipeableRow({
 
   useLayoutEffect(() => {
     swipeableRef.current?.reset();
+    isSwipingRef.current = false;
     offsetX.set(0);
   }, [itemId, offsetX]);
 
@@ -78,9 +79,13 @@ export function SwipeableRow({
     offsetX.set(withTiming(0, TIMING));
   }, [isAdded, itemId, contentWidth, offsetX]);
 
+  function clearSwipe() {
+    isSwipingRef.current = false;
+  }
+
   /** Returns false, so that the row inside still gets the touch. */
   function handleTouchStart() {
-    isSwipingRef.current = false;
+    clearSwipe();
     return false;
   }
 
@@ -119,12 +124,12 @@ export function SwipeableRow({
           isSwipingRef.current = true;
         }}
         onSwipeableWillOpen={handleSwipe}
+        onSwipeableClose={clearSwipe}
         childrenContainerStyle={styles.rowBackground}
       >
         <Touchable
           {...touchableProps}
           pressedStyle={styles.pressed}
-
           onPress={() => !isSwipingRef.current && onPress()}
           onLongPress={(event) => !isSwipingRef.current && touchableProps.onLongPress?.(event)}
         />

@@ -57,7 +57,7 @@ const Gauge = memo(function Gauge({ title, size, shape, fillPct }: GaugeProps) {
       accessible
       role="img"
       aria-label={`${title}: ${size}, ${fillText} full, ${levelText}`}
-      style={styles.gauge}
+      style={[styles.gauge, shape !== 'downspout' && styles.gutterGauge]}
     >
       <CrossSection
         shape={shape}
@@ -177,6 +177,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   largeTextCard: { minHeight: 90 },
   gauge: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  // Its drawing is wider, and the two readouts need the same room.
+  gutterGauge: { flex: 1.1 },
   readout: { flex: 1 },
   title: { fontSize: 12, lineHeight: 15 },
   size: { lineHeight: 20 },

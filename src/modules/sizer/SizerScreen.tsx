@@ -34,7 +34,7 @@ export function SizerScreen({ navigation, route }: BottomTabScreenProps<TabParam
   const edgeId = useDraft((state) => state.edgeId);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const lengthInputRef = useRef<TextInput>(null);
-  // The capacity status waits while the slider is held, so that the slider never moves under the finger.
+  // The capacity status is frozen during a drag, so that the slider below it does not move.
   const [frozenForm, setFrozenForm] = useState<EdgeForm | null>(null);
   const shouldFocusLength = isFocused && route.params?.shouldFocusLength === true;
 
