@@ -25,9 +25,13 @@ export function formatNumber(value: number, maxDecimals = 2): string {
   return decimals ? `${groupThousands(whole)}.${decimals}` : groupThousands(whole);
 }
 
+export function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
 /** "1 edge", "1,200 edges". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, singular: string, plural?: string): string {
+  return `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`;
 }
 
 /** "Three" up to nine, then digits. */

@@ -5,7 +5,7 @@ import {
   SIZING_METHOD_LABELS,
 } from '../../constants/labels';
 import type { Edge } from '../edge';
-import { formatDate, formatLength, formatNumber } from '../format';
+import { formatDate, formatLength, formatNumber, pluralizeNoun } from '../format';
 import type { Job } from '../job';
 import type { OrderLine } from '../materials/orderLines';
 import { findCornerProblems } from '../sizing/cornerProblems';
@@ -29,8 +29,8 @@ function renderTotals(sizedEdges: readonly SizedEdge[]): Markup {
   const totals = calculateTotals(sizedEdges);
   const figures = [
     ['Gutter', formatLength(totals.lengthFt)],
-    [sizedEdges.length === 1 ? 'Edge' : 'Edges', formatNumber(sizedEdges.length)],
-    [totals.downspoutCount === 1 ? 'Downspout' : 'Downspouts', formatNumber(totals.downspoutCount)],
+    [pluralizeNoun(sizedEdges.length, 'Edge'), formatNumber(sizedEdges.length)],
+    [pluralizeNoun(totals.downspoutCount, 'Downspout'), formatNumber(totals.downspoutCount)],
     ['Hangers', formatNumber(totals.hangerCount)],
   ];
   return html`<div class="totals">

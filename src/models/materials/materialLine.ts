@@ -1,4 +1,4 @@
-import { capitalizeFirst } from '../format';
+import { capitalizeFirst, pluralizeNoun } from '../format';
 
 export interface MaterialLine {
   /** Identifies the line for ticks. */
@@ -34,7 +34,7 @@ export function buildPieceLine(
   singularName: string,
   quantity: number,
 ): MaterialLine {
-  const name = quantity === 1 ? singularName : `${singularName}s`;
+  const name = pluralizeNoun(quantity, singularName);
   const itemKey = `${item}_${group.keySuffix}`;
   return {
     itemKey,
@@ -43,7 +43,7 @@ export function buildPieceLine(
     name: capitalizeFirst(name),
     description: `${group.descriptionPrefix} ${name}`,
     quantity,
-    unit: quantity === 1 ? 'pc' : 'pcs',
+    unit: pluralizeNoun(quantity, 'pc'),
     priceUnit: 'pc',
   };
 }

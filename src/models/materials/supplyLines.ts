@@ -6,6 +6,7 @@ import {
 import { FINISHES, type Finish } from '../../constants/options';
 import { FINISH_PROFILES } from '../../constants/profiles';
 import { sumBy } from '../arithmetic';
+import { pluralizeNoun } from '../format';
 import type { SizedEdge } from '../sizing/sizedEdges';
 import type { MaterialLine } from './materialLine';
 
@@ -49,7 +50,7 @@ function buildSupplyLine(
     name,
     description: name,
     quantity,
-    unit: quantity === 1 ? singularUnit : pluralUnit,
+    unit: pluralizeNoun(quantity, singularUnit, pluralUnit),
     priceUnit: singularUnit,
   };
 }
@@ -86,7 +87,7 @@ export function buildSupplyLines(
     return { ...line, detail, description: `${name} (${detail})` };
   });
 
-  const splashBlockName = downspoutCount === 1 ? 'Splash block' : 'Splash blocks';
+  const splashBlockName = pluralizeNoun(downspoutCount, 'Splash block');
   const tubeCount = Math.ceil(sealedEdgeCount / EDGES_PER_SEALANT_TUBE);
   const solderLb = Math.ceil(copperGutterFt / GUTTER_FT_PER_SOLDER_LB);
   return [

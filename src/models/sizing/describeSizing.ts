@@ -9,6 +9,7 @@ import {
   formatLength,
   formatList,
   formatRain,
+  pluralizeNoun,
 } from '../format';
 import type { EdgeResult } from './calculateEdgeResult';
 import { calculateOverflowRate, formatFill, isOverflowing } from './fill';
@@ -16,7 +17,7 @@ import type { Fix } from './findFixes';
 import type { SizedEdge } from './sizedEdges';
 
 function getDownspoutNoun(result: EdgeResult): string {
-  return result.downspoutCount === 1 ? 'downspout' : 'downspouts';
+  return pluralizeNoun(result.downspoutCount, 'downspout');
 }
 
 /** "Three 2×3″", or "12 of 2×3″" where the count is in digits. */

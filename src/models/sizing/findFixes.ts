@@ -135,6 +135,11 @@ function restoreChoices(search: FixSearch, fix: Fix, original: EdgeInput): Fix {
   return restoredFix;
 }
 
+/** True for an edge that overflows, or for which Auto finds no gutter that fits. */
+export function isFixNeeded(result: EdgeResult): boolean {
+  return isOverflowing(result) || result.hasNoFittingGutter;
+}
+
 /**
  * Up to three changes that bring both gauges to 100% or under, least work first: larger downspouts,
  * added downspouts, both, a larger gutter, equal runs. The last two are offered when the gutter is
@@ -142,7 +147,7 @@ function restoreChoices(search: FixSearch, fix: Fix, original: EdgeInput): Fix {
  */
 export function findFixes(edge: EdgeInput, sizingMethod: SizingMethod): Fix[] {
   const result = calculateEdgeResult(edge, sizingMethod);
-  if (!isOverflowing(result) && !result.hasNoFittingGutter) return [];
+  if (!isFixNeeded(result)) return [];
 
   const maxTroughFillPct = isOverflowing(result) ? FULL_FILL_PCT : AUTO_MAX_TROUGH_FILL_PCT;
   const search = { sizingMethod, maxTroughFillPct };

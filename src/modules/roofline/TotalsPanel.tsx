@@ -5,7 +5,7 @@ import { BlueprintPanel } from '../../components/drawings/BlueprintPanel';
 import { HouseDrawing } from '../../components/drawings/HouseDrawing';
 import { DIAGRAM_COLORS, SPACING } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
-import { formatCount, formatNumber, getLengthMeasures } from '../../models/format';
+import { formatCount, formatNumber, getLengthMeasures, pluralizeNoun } from '../../models/format';
 import type { JobTotals } from '../../models/sizing/sizedEdges';
 
 interface TotalsPanelProps extends JobTotals {
@@ -32,7 +32,7 @@ export function TotalsPanel({
       <View style={styles.counts}>
         <BlueprintFigure
           measures={[{ value: formatNumber(downspoutCount), unit: '' }]}
-          caption={downspoutCount === 1 ? 'downspout' : 'downspouts'}
+          caption={pluralizeNoun(downspoutCount, 'downspout')}
         />
         <BlueprintFigure
           measures={[{ value: formatNumber(hangerCount), unit: '' }]}

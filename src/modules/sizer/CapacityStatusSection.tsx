@@ -12,7 +12,7 @@ import { useDraft } from '../../hooks/store/useAppStore';
 import type { EdgeForm } from '../../models/form/edgeForm';
 import { evaluateEdgeForm } from '../../models/form/evaluateEdgeForm';
 import { describeRainLimit } from '../../models/sizing/describeSizing';
-import { isOverflowing } from '../../models/sizing/fill';
+import { isFixNeeded } from '../../models/sizing/findFixes';
 import { OverflowCard } from './OverflowCard';
 
 const CapacityStatus = memo(function CapacityStatus({ form }: { form: EdgeForm }) {
@@ -20,7 +20,7 @@ const CapacityStatus = memo(function CapacityStatus({ form }: { form: EdgeForm }
   const { edge, result } = evaluateEdgeForm(form, sizingMethod);
   if (!edge || !result) return null;
 
-  const needsFix = isOverflowing(result) || result.hasNoFittingGutter;
+  const needsFix = isFixNeeded(result);
   return (
     <View style={styles.status}>
       {result.hasCrowdedDownspouts && (

@@ -8,7 +8,7 @@ import { DEFAULT_EDGE_CHOICES, SAMPLE_HOUSE } from '../../constants/defaults';
 import { DIAGRAM_COLORS, SPACING } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { buildDiagram, DIAGRAM_METRICS } from '../../models/diagram/buildDiagram';
-import { formatNumber, getLengthMeasures, type Measure } from '../../models/format';
+import { formatNumber, getLengthMeasures, pluralizeNoun, type Measure } from '../../models/format';
 import { calculateEdgeResult } from '../../models/sizing/calculateEdgeResult';
 import { useDeferredEvaluation } from './useSizerForm';
 
@@ -43,7 +43,7 @@ const RunFigures = memo(function RunFigures({
       />
       <BlueprintFigure
         measures={getCountMeasures(downspoutCount)}
-        caption={downspoutCount === 1 ? 'downspout' : 'downspouts'}
+        caption={pluralizeNoun(downspoutCount ?? 0, 'downspout')}
       />
       <BlueprintFigure
         measures={pipeLengthFt === undefined ? NO_MEASURES : getLengthMeasures(pipeLengthFt)}
